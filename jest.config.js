@@ -1,0 +1,14 @@
+// The server and the packages, as native ES modules. The app has its own configuration.
+export default {
+  roots: [
+    "<rootDir>/packages",
+    "<rootDir>/apps/server",
+    "<rootDir>/simulation",
+  ],
+  testMatch: ["**/*.test.ts"],
+  extensionsToTreatAsEsm: [".ts"],
+  transform: {
+    "\\.ts$": ["babel-jest", { presets: ["@babel/preset-typescript"] }],
+  },
+  testTimeout: 60_000,
+};

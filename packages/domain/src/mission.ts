@@ -1,0 +1,79 @@
+import { z } from "zod";
+import { dateSchema, idSchema, regionCodeSchema, textSchema } from "./fields";
+import { limits } from "./limits";
+import { pointSchema } from "./place";
+import { polygonSchema } from "./polygon";
+import { problem } from "./problems";
+import { personSchema } from "./user";
+import { missionStates, taxonGroups } from "./vocabulary";
+
+const missionFields = z.object({
+  title: textSchema(limits.missionTitle, "titleLength"),
+  description: textSchema(
+    { max: limits.missionDescription },
+    "descriptionTooLong",
+  ),
+  /** Empty allows every group. */
+  taxonGroups: z.array(z.enum(taxonGroups)).max(taxonGroups.length),
+  areaRegionCodes: z.array(regionCodeSchema).max(300),
+  areaPolygon: polygonSchema.nullable(),
+  startDate: dateSchema,
+  endDate: dateSchema.nullable(),
+  isPublic: z.boolean(),
+  state: z.enum(missionStates),
+});
+const { shape } = missionFields;
+
+export const newMissionSchema = missionFields
+  .extend({
+    id: idSchema.optional(),
+    description: shape.description.default(""),
+    taxonGroups: shape.taxonGroups.default([]),
+    areaRegionCodes: shape.areaRegionCodes.default([]),
+    areaPolygon: shape.areaPolygon.default(null),
+    endDate: shape.endDate.default(null),
+    isPublic: shape.isPublic.default(true),
+    state: shape.state.default("open"),
+  })
+  .refine(
+    ({ startDate, endDate }) => endDate === null || endDate >= startDate,
+    {
+      ...problem("endBeforeStart"),
+      path: ["endDate"],
+    },
+  )
+  .refine(
+    ({ areaPolygon, areaRegionCodes }) =>
+      !areaPolygon || areaRegionCodes.length === 0,
+    {
+      ...problem("areaGivenTwice"),
+      path: ["areaPolygon"],
+    },
+  );
+export type NewMission = z.input<typeof newMissionSchema>;
+
+/** The patched mission must pass `newMissionSchema` as a whole. */
+export const missionPatchSchema = missionFields.partial();
+export type MissionPatch = z.input<typeof missionPatchSchema>;
+
+export const missionSchema = z.object({
+  id: z.string(),
+  /** Both are null once the organiser's account is deleted. */
+  ownerId: z.string().nullable(),
+  owner: personSchema.nullable(),
+  title: z.string(),
+  description: z.string(),
+  taxonGroups: z.array(z.enum(taxonGroups)),
+  areaRegionCodes: z.array(z.string()),
+  areaPolygon: z.array(pointSchema).nullable(),
+  startDate: z.string(),
+  endDate: z.string().nullable(),
+  isPublic: z.boolean(),
+  state: z.enum(missionStates),
+  participantIds: z.array(z.string()),
+  /** The first few, by when they joined. */
+  participants: z.array(personSchema),
+  recordCount: z.int(),
+  createdAt: z.string(),
+});
+export type Mission = z.infer<typeof missionSchema>;

@@ -1,0 +1,58 @@
+import { localDateOf } from "./localTime";
+import type { Mission } from "./mission";
+import type { Observation } from "./observation";
+import { regionCovers } from "./place";
+import { polygonHolds } from "./polygon";
+import type { TagRefusal } from "./vocabulary";
+
+export type MissionRules = Pick<
+  Mission,
+  "taxonGroups" | "areaRegionCodes" | "areaPolygon" | "startDate" | "endDate"
+>;
+export type TaggedFind = Pick<
+  Observation,
+  "taxonGroup" | "observedAt" | "lat" | "lng" | "regionCode" | "visibility"
+>;
+
+export function hasArea(
+  mission: Pick<Mission, "areaRegionCodes" | "areaPolygon">,
+): boolean {
+  return mission.areaPolygon !== null || mission.areaRegionCodes.length > 0;
+}
+
+/** The rule that a record breaks. A tag already held is re-checked against this alone. */
+export function brokenMissionRule(
+  mission: MissionRules,
+  record: TaggedFind,
+): TagRefusal | null {
+  const { taxonGroups, startDate, endDate } = mission;
+  const date = localDateOf(record.observedAt);
+  if (date < startDate || (endDate !== null && date > endDate))
+    return "outside_dates";
+  if (taxonGroups.length > 0 && !taxonGroups.includes(record.taxonGroup))
+    return "wrong_taxon_group";
+  return isInArea(mission, record) ? null : "outside_area";
+}
+
+/** Why a record cannot be newly tagged, or null when it can. */
+export function newTagRefusal(
+  mission: MissionRules & Pick<Mission, "state">,
+  record: TaggedFind,
+  isParticipant: boolean,
+): TagRefusal | null {
+  if (mission.state !== "open") return "mission_not_open";
+  if (!isParticipant) return "not_participant";
+  if (record.visibility === "private") return "private_record";
+  return brokenMissionRule(mission, record);
+}
+
+function isInArea(
+  { areaPolygon, areaRegionCodes }: MissionRules,
+  record: TaggedFind,
+): boolean {
+  if (areaPolygon) return polygonHolds(areaPolygon, record);
+  return (
+    areaRegionCodes.length === 0 ||
+    areaRegionCodes.some((code) => regionCovers(code, record.regionCode))
+  );
+}

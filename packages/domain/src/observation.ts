@@ -1,0 +1,112 @@
+import { z } from "zod";
+import { idSchema, instantSchema, speciesIdSchema, textSchema } from "./fields";
+import { limits } from "./limits";
+import { mediaSchema, storagePathSchema } from "./media";
+import { latitudeSchema, longitudeSchema } from "./place";
+import { problem } from "./problems";
+import { speciesNameSchema } from "./species";
+import { personSchema } from "./user";
+import {
+  habitats,
+  idStatuses,
+  syncStates,
+  tagRefusals,
+  taxonGroups,
+  visibilities,
+} from "./vocabulary";
+import { weatherSchema } from "./weather";
+
+/** What an observer says about a find, apart from its media. */
+export const observationFieldsSchema = z.object({
+  taxonGroup: z.enum(taxonGroups, problem("taxonGroupRequired")),
+  habitat: z.enum(habitats, problem("habitatRequired")),
+  observedAt: instantSchema,
+  lat: latitudeSchema,
+  lng: longitudeSchema,
+  accuracyM: z.number().min(0).max(40_000_000).nullable(),
+  speciesId: speciesIdSchema.nullable(),
+  count: z.int(problem("countInvalid")).min(1).max(limits.count),
+  note: textSchema({ max: limits.note }, "noteTooLong"),
+  missionIds: z.array(idSchema).max(limits.missionsPerRecord),
+  visibility: z.enum(visibilities),
+  weather: weatherSchema.nullable(),
+});
+export type ObservationFields = z.output<typeof observationFieldsSchema>;
+
+/** The rule on how many media a record holds, for any shape of item. */
+export function mediaListSchema<Item extends z.ZodType>(item: Item) {
+  return z
+    .array(item, problem("mediaRequired"))
+    .min(1)
+    .max(limits.mediaPerRecord, problem("tooManyMedia"));
+}
+
+const mediaClaimsSchema = mediaListSchema(
+  z.object({ storagePath: storagePathSchema }),
+).refine(
+  (media) =>
+    new Set(media.map((item) => item.storagePath)).size === media.length,
+  problem("repeatedMedia"),
+);
+
+const { shape } = observationFieldsSchema;
+
+export const newObservationSchema = observationFieldsSchema.extend({
+  id: idSchema.optional(),
+  media: mediaClaimsSchema,
+  accuracyM: shape.accuracyM.default(null),
+  speciesId: shape.speciesId.default(null),
+  count: shape.count.default(1),
+  note: shape.note.default(""),
+  missionIds: shape.missionIds.default([]),
+  visibility: shape.visibility.default("public"),
+  weather: shape.weather.default(null),
+});
+export type NewObservation = z.input<typeof newObservationSchema>;
+
+export const observationPatchSchema = observationFieldsSchema
+  .extend({ media: mediaClaimsSchema })
+  .partial();
+export type ObservationPatch = z.input<typeof observationPatchSchema>;
+
+export const observationSchema = z.object({
+  id: z.string(),
+  ownerId: z.string(),
+  owner: personSchema,
+  media: z.array(mediaSchema),
+  taxonGroup: z.enum(taxonGroups),
+  speciesId: z.string().nullable(),
+  species: speciesNameSchema.nullable(),
+  idStatus: z.enum(idStatuses),
+  habitat: z.enum(habitats),
+  count: z.int(),
+  note: z.string(),
+  /** With the offset at which it was observed, so its first ten characters are the local date. */
+  observedAt: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  accuracyM: z.number().nullable(),
+  regionCode: z.string().nullable(),
+  /** Others see only a coarse place. The owner is told so, and gets the true one. */
+  obscured: z.boolean(),
+  weather: weatherSchema.nullable(),
+  missionIds: z.array(z.string()),
+  missions: z.array(z.object({ id: z.string(), title: z.string() })),
+  /** For the owner alone. */
+  rejectedMissions: z
+    .array(z.object({ missionId: z.string(), reason: z.enum(tagRefusals) }))
+    .optional(),
+  visibility: z.enum(visibilities),
+  syncState: z.enum(syncStates),
+  createdAt: z.string(),
+  updatedAt: z.string(),
+});
+export type Observation = z.output<typeof observationSchema>;
+
+export const observationChangesSchema = z.object({
+  items: z.array(observationSchema),
+  deletedIds: z.array(z.string()),
+  cursor: z.string(),
+  hasMore: z.boolean(),
+});
+export type ObservationChanges = z.output<typeof observationChangesSchema>;

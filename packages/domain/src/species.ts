@@ -1,0 +1,36 @@
+import { z } from "zod";
+import { protectionGrades, taxonGroups } from "./vocabulary";
+
+/** What a record or a suggestion carries of its species. */
+export const speciesNameSchema = z.object({
+  id: z.string(),
+  scientificName: z.string(),
+  /** Empty where the national list has none. */
+  koreanName: z.string(),
+  taxonGroup: z.enum(taxonGroups),
+  /** The official status in Korean, such as "멸종위기 야생생물 I급". */
+  nationalStatus: z.string().nullable(),
+  protectionGrade: z.enum(protectionGrades).nullable(),
+});
+export type SpeciesName = z.infer<typeof speciesNameSchema>;
+
+export const speciesSchema = speciesNameSchema.extend({
+  /** From kingdom down. */
+  hierarchy: z.array(
+    z.object({
+      rank: z.string(),
+      name: z.string(),
+      koreanName: z.string().optional(),
+    }),
+  ),
+  /** The 12-digit national taxon number (KTSN). */
+  externalTsn: z.int().nullable(),
+});
+export type Species = z.infer<typeof speciesSchema>;
+
+export const speciesDetailSchema = speciesSchema.extend({
+  recordCount: z.int(),
+  /** Public records by month of the year, January first. */
+  recordsByMonth: z.array(z.int()).length(12),
+});
+export type SpeciesDetail = z.infer<typeof speciesDetailSchema>;
