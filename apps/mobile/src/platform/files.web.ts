@@ -1,0 +1,38 @@
+import { createStore, del, entries, get, set } from "idb-keyval";
+import type { Files } from "./types";
+
+const media = createStore("deulpan-media", "media");
+const texts = createStore("deulpan-texts", "texts");
+
+async function copyIn(url: string, name: string): Promise<void> {
+  const response = await fetch(url);
+  if (response.status !== 200)
+    throw new Error(`Download answered ${response.status}`);
+  await set(name, await response.blob(), media);
+}
+
+export const files: Files = {
+  size: async (name) => (await get<Blob>(name, media))?.size ?? null,
+
+  async list() {
+    const stored = await entries<string, Blob>(media);
+    return stored.map(([name, blob]) => ({ name, bytes: blob.size }));
+  },
+
+  remove: (name) => del(name, media),
+
+  download: copyIn,
+
+  keep: copyIn,
+
+  async open(name) {
+    const blob = await get<Blob>(name, media);
+    if (!blob) return null;
+    const uri = URL.createObjectURL(blob);
+    return { uri, release: () => URL.revokeObjectURL(uri) };
+  },
+
+  readText: async (name) => (await get<string>(name, texts)) ?? null,
+
+  writeText: (name, text) => set(name, text, texts),
+};

@@ -1,0 +1,7 @@
+// Hermes has no crypto.getRandomValues of its own.
+import "react-native-get-random-values";
+import { v4 } from "uuid";
+
+export function newId(): string {
+  return v4();
+}
