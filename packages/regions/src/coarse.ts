@@ -1,0 +1,30 @@
+import { regionCovers, type Bounds, type Point } from "@deulpan/domain";
+import { topologyJson } from "../generated/coarse";
+import { createLocator, OFFSHORE_KM } from "./locator";
+import { once } from "./once";
+import { boundsOf, readPieces } from "./pieces";
+
+const districts = once(() => readPieces(topologyJson, "districts"));
+const locator = once(() => createLocator(districts()));
+
+/** The 시군구 of a record that the server has not seen yet. Near a border, the server's answer may differ. */
+export function regionAt(point: Point): string | null {
+  return locator().locate(point, OFFSHORE_KM);
+}
+
+export function regionBounds(code: string): Bounds | null {
+  const outlines = districts()
+    .filter((piece) => regionCovers(code, piece.code))
+    .flatMap((piece) => piece.rings[0]);
+  return outlines.length > 0 ? boundsOf(outlines) : null;
+}
+
+export type ProvinceOutline = { code: string; ring: Point[] };
+
+/** A ring for each 시도's mainland and each of its islands, largest first, so that Seoul is drawn over Gyeonggi. */
+export const provinceOutlines = once((): ProvinceOutline[] =>
+  readPieces(topologyJson, "provinces").map(({ code, rings }) => ({
+    code,
+    ring: rings[0].map(([lng, lat]) => ({ lat, lng })),
+  })),
+);

@@ -1,0 +1,2 @@
+export { regionByCode, regions } from "./catalogue";
+export * from "./coarse";

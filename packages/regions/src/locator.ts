@@ -1,0 +1,73 @@
+import { boundsAround, kmPerDegree, type Point } from "@deulpan/domain";
+import Flatbush from "flatbush";
+import classifyPoint from "robust-point-in-polygon";
+import { isNorthOfBorder } from "./border";
+import { boundsOf, type Piece, type Ring } from "./pieces";
+
+/** The boundaries cover land only; shores, tidal flats and the territorial sea lie within this reach. */
+export const OFFSHORE_KM = 22;
+
+export type Locator = {
+  /** The code of the piece that holds the point, else of the nearest within `reachKm`. */
+  locate(point: Point, reachKm: number): string | null;
+};
+
+export function createLocator(pieces: readonly Piece[]): Locator {
+  const index = new Flatbush(pieces.length);
+  for (const { rings } of pieces) {
+    const { west, south, east, north } = boundsOf(rings[0]);
+    index.add(west, south, east, north);
+  }
+  index.finish();
+
+  function piecesAround(point: Point, km: number): Piece[] {
+    const { west, south, east, north } = boundsAround(point, km);
+    return index.search(west, south, east, north).map((i) => pieces[i]);
+  }
+
+  function nearest(point: Point, reachKm: number): Piece | undefined {
+    let best: Piece | undefined;
+    let bestKm = reachKm;
+    for (const piece of piecesAround(point, reachKm)) {
+      for (const ring of piece.rings) {
+        const km = kmToRing(point, ring);
+        if (km < bestKm) [best, bestKm] = [piece, km];
+      }
+    }
+    return best;
+  }
+
+  return {
+    locate(point, reachKm) {
+      const holder = piecesAround(point, 0).find((piece) =>
+        holds(piece, point),
+      );
+      if (holder) return holder.code;
+      return isNorthOfBorder(point)
+        ? null
+        : (nearest(point, reachKm)?.code ?? null);
+    },
+  };
+}
+
+function holds({ rings: [outline, ...holes] }: Piece, { lat, lng }: Point) {
+  return (
+    classifyPoint(outline, [lng, lat]) <= 0 &&
+    holes.every((hole) => classifyPoint(hole, [lng, lat]) >= 0)
+  );
+}
+
+function kmToRing(point: Point, ring: Ring): number {
+  const scale = kmPerDegree(point.lat);
+  let leastSquare = Infinity;
+  for (let i = 1; i < ring.length; i++) {
+    const x = (ring[i][0] - point.lng) * scale.lng;
+    const y = (ring[i][1] - point.lat) * scale.lat;
+    const dx = (ring[i - 1][0] - ring[i][0]) * scale.lng;
+    const dy = (ring[i - 1][1] - ring[i][1]) * scale.lat;
+    const along = -(x * dx + y * dy) / (dx * dx + dy * dy || 1);
+    const t = Math.max(0, Math.min(1, along));
+    leastSquare = Math.min(leastSquare, (x + t * dx) ** 2 + (y + t * dy) ** 2);
+  }
+  return Math.sqrt(leastSquare);
+}
