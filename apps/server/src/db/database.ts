@@ -1,0 +1,23 @@
+import { PostgresAdapter, type Kysely, type Transaction } from "kysely";
+import type { AccountTables } from "./tables/accounts";
+import type { CommunityTables } from "./tables/community";
+import type { ObservationTables } from "./tables/observations";
+import type { SpeciesTables } from "./tables/species";
+
+/**
+ * Only what SQLite and PostgreSQL read alike is stored: times as epoch
+ * milliseconds, flags as 0 or 1, and lists as JSON text.
+ */
+export type Tables = AccountTables &
+  SpeciesTables &
+  ObservationTables &
+  CommunityTables;
+
+export type Db = Kysely<Tables>;
+
+/** On SQLite, using the `Db` inside its own transaction waits for ever. */
+export type Trx = Transaction<Tables>;
+
+export function isPostgres<Schema>(db: Kysely<Schema>): boolean {
+  return db.getExecutor().adapter instanceof PostgresAdapter;
+}

@@ -1,0 +1,6 @@
+export * from "./database";
+export * from "./open";
+export type * from "./tables/accounts";
+export type * from "./tables/community";
+export type * from "./tables/observations";
+export type * from "./tables/species";
