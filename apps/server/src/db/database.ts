@@ -11,7 +11,7 @@ import type { SpeciesTables } from "./tables/species";
 export type Tables = AccountTables &
   SpeciesTables &
   ObservationTables &
-  CommunityTables;
+  CommunityTables & { migrations: { version: number } };
 
 export type Db = Kysely<Tables>;
 
