@@ -15,6 +15,8 @@ export * from "./place";
 export * from "./polygon";
 export * from "./problems";
 export * from "./species";
+export { nameMatcher } from "./speciesKeys";
+export * from "./speciesPack";
 export * from "./user";
 export * from "./vocabulary";
 export * from "./weather";
