@@ -14,6 +14,7 @@ export * from "./paging";
 export * from "./place";
 export * from "./polygon";
 export * from "./problems";
+export * from "./provenance";
 export * from "./species";
 export { nameMatcher } from "./speciesKeys";
 export * from "./speciesPack";

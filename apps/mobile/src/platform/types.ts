@@ -1,4 +1,4 @@
-import type { Point } from "@deulpan/domain";
+import type { PositionFix } from "@deulpan/domain";
 import type { FileStore } from "@deulpan/sync";
 
 export type Files = FileStore & {
@@ -26,8 +26,6 @@ export type ImageCache = {
 
 export type SharedLink = { text: string; url: string };
 export type ShareOutcome = "shared" | "copied" | "dismissed";
-
-export type PositionFix = Point & { accuracyM: number | null; at: number };
 
 export type PositionWatcher = {
   onFix(fix: PositionFix): void;
