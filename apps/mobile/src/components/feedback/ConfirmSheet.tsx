@@ -1,0 +1,45 @@
+import { useTranslation } from "react-i18next";
+import { useAction } from "../../hooks";
+import { Button, Text } from "../base";
+import { Column } from "../layout";
+import { InlineError } from "./InlineError";
+import { Sheet } from "./Sheet";
+
+type ConfirmSheetProps = {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  /** The sheet closes once this resolves, and shows the reason if it rejects. */
+  onConfirm: () => unknown;
+  onClose: () => void;
+};
+
+/** Asks before something that cannot be undone. */
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  onConfirm,
+  onClose,
+}: ConfirmSheetProps) {
+  const { t } = useTranslation();
+  const confirm = useAction(async () => {
+    await onConfirm();
+    onClose();
+  });
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Column padded gap="md">
+        {message && <Text>{message}</Text>}
+        <InlineError message={confirm.error} />
+        <Button
+          danger
+          label={confirmLabel}
+          busy={confirm.busy}
+          onPress={confirm.run}
+        />
+        <Button kind="outlined" label={t("common.cancel")} onPress={onClose} />
+      </Column>
+    </Sheet>
+  );
+}

@@ -1,0 +1,86 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, Pressable, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { space, TARGET } from "../../constants";
+import { useTheme } from "../../hooks";
+import { KeyboardSafeView } from "../../platform/keyboard";
+import { IconButton, Text } from "../base";
+import { Row, Separator } from "../layout";
+
+type SheetProps = {
+  title: string;
+  onClose: () => void;
+  /** Takes the whole screen: for a map or a long list. */
+  full?: boolean;
+  children: ReactNode;
+};
+
+/** Rises over the screen for as long as it is mounted. */
+export function Sheet({ title, onClose, full, children }: SheetProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+      aria-label={title}
+    >
+      <View
+        style={[
+          styles.fill,
+          {
+            backgroundColor: full ? colors.header : colors.scrim,
+            paddingTop: insets.top,
+          },
+        ]}
+      >
+        <KeyboardSafeView>
+          {!full && (
+            <Pressable
+              accessible={false}
+              tabIndex={-1}
+              onPress={onClose}
+              style={styles.backdrop}
+            />
+          )}
+          <View
+            style={[
+              full ? styles.fill : styles.panel,
+              { backgroundColor: colors.header, paddingBottom: insets.bottom },
+            ]}
+          >
+            <Row style={styles.header}>
+              <Text
+                role="heading"
+                variant="headline"
+                centred
+                style={styles.fill}
+              >
+                {title}
+              </Text>
+              <IconButton
+                icon="close-outline"
+                label={t("common.close")}
+                onPress={onClose}
+              />
+            </Row>
+            <Separator />
+            {children}
+          </View>
+        </KeyboardSafeView>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  backdrop: { flex: 1, minHeight: TARGET },
+  panel: { flexShrink: 1 },
+  header: { padding: space.xs, paddingLeft: TARGET + space.md },
+});

@@ -1,0 +1,7 @@
+export * from "./ConfirmSheet";
+export * from "./InlineError";
+export * from "./LeaveGuard";
+export * from "./MenuSheet";
+export * from "./Notice";
+export * from "./Sheet";
+export * from "./Toasts";

@@ -1,0 +1,30 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabParams = {
+  Home: undefined;
+  Explore: undefined;
+  Map: undefined;
+  Missions: undefined;
+  Profile: undefined;
+};
+
+/** Routes carry ids only, so a screen always shows the current state of a thing. */
+export type StackParams = {
+  Welcome: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  SignIn: { token?: string } | undefined;
+  SignUp: undefined;
+  EditProfile: undefined;
+  Settings: undefined;
+  RecordForm: { id?: string } | undefined;
+  Record: { id: string };
+  Observer: { id: string };
+  SpeciesSearch: undefined;
+  Species: { id: string };
+  Mission: { id: string };
+  MissionEditor: { id?: string } | undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> =
+  NativeStackScreenProps<StackParams, Name>;

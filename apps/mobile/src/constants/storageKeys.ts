@@ -1,0 +1,8 @@
+/** Whatever is under this prefix can be fetched again; it goes at sign-out and on Clear. */
+export const CACHE_PREFIX = "cache/";
+
+/** The app's keys, each with its format's version. The notebook keeps its own. */
+export const storageKeys = {
+  settings: "settings/v1",
+  account: "account/v1",
+} as const;

@@ -1,0 +1,85 @@
+import type { TaxonGroup } from "@deulpan/domain";
+
+const light = {
+  accent: "#0891b2",
+  /** The accent where it must be read: text and filled buttons. */
+  accentStrong: "#0e7490",
+  onAccent: "#ffffff",
+  page: "#f2f2f2",
+  header: "#ffffff",
+  row: "#f2f2f2",
+  input: "#ffffff",
+  outline: "#858585",
+  placeholder: "#e0dedc",
+  text: "#171717",
+  label: "#666666",
+  separator: "#d6d3d1",
+  hairline: "#d6d3d1",
+  strip: "#22d3ee",
+  onStrip: "#171717",
+  unsentBand: "#fde047",
+  band: "#34d399",
+  onBand: "#171717",
+  named: "#047857",
+  unnamed: "#be185d",
+  error: "#b91c1c",
+  warning: "#92400e",
+  scrim: "rgba(0, 0, 0, 0.6)",
+  onScrim: "#ffffff",
+};
+export type Colors = typeof light;
+
+const dark: Colors = {
+  ...light,
+  accent: "#22d3ee",
+  accentStrong: "#22d3ee",
+  onAccent: "#171717",
+  page: "#010101",
+  header: "#121212",
+  row: "#27272a",
+  input: "#18181b",
+  outline: "#737373",
+  placeholder: "#3f3f46",
+  text: "#fafafa",
+  label: "#a3a3a3",
+  separator: "#000000",
+  hairline: "#3f3f46",
+  strip: "#0e7490",
+  onStrip: "#fafafa",
+  unsentBand: "#eab308",
+  named: "#34d399",
+  unnamed: "#f472b6",
+  error: "#f87171",
+  warning: "#fbbf24",
+};
+
+export const palettes = { light, dark };
+
+/** Each carries white text, in both themes. */
+export const groupColors: Record<TaxonGroup, string> = {
+  plant: "#15803d",
+  mammal: "#92400e",
+  bird: "#1d4ed8",
+  amphibian_reptile: "#0f766e",
+  fish: "#0369a1",
+  insect: "#c2410c",
+  other_invertebrate: "#7e22ce",
+  fungus: "#be185d",
+  other: "#57534e",
+};
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
+
+export const TARGET = 44;
+export const RADIUS = 4;
+export const PRESSED_OPACITY = 0.5;
+export const DISABLED_OPACITY = 0.4;
+
+export const typography = {
+  caption: { fontSize: 12, lineHeight: 16 },
+  body: { fontSize: 14, lineHeight: 20 },
+  strong: { fontSize: 14, lineHeight: 20, fontWeight: "600" },
+  input: { fontSize: 16, lineHeight: 22 },
+  headline: { fontSize: 16, lineHeight: 22, fontWeight: "700" },
+  title: { fontSize: 20, lineHeight: 28, fontWeight: "700" },
+} as const;

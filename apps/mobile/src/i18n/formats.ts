@@ -1,0 +1,85 @@
+import type { ApiFailure } from "@deulpan/api-client";
+import {
+  isErrorCode,
+  isInKorea,
+  isProblem,
+  wallClockOf,
+  type Observation,
+  type Region,
+  type SpeciesName,
+} from "@deulpan/domain";
+import { regionByCode } from "@deulpan/regions";
+import dayjs from "dayjs";
+import type { TFunction } from "i18next";
+
+/** How the domain's values read in one language. */
+export function createFormats(t: TFunction, language: string) {
+  function format(
+    moment: dayjs.Dayjs,
+    name: "date" | "dateTime" | "month" | "time",
+  ): string {
+    return moment.locale(language).format(t(`common.formats.${name}`));
+  }
+
+  function regionName(region: Region): string {
+    return language === "ko" ? region.nameKo : region.nameEn;
+  }
+
+  /** A district with its province, or a province alone. */
+  function region(code: string): string {
+    const found = regionByCode(code);
+    if (!found) return code;
+    const parent = found.parentCode
+      ? regionByCode(found.parentCode)
+      : undefined;
+    if (!parent) return regionName(found);
+    return language === "ko"
+      ? `${parent.nameKo} ${found.nameKo}`
+      : `${found.nameEn}, ${parent.nameEn}`;
+  }
+
+  return {
+    /** An observation's own wall clock, whatever zone the reader is in. */
+    observedDate: (observedAt: string) =>
+      format(wallClockOf(observedAt), "date"),
+    observedTime: (observedAt: string) =>
+      format(wallClockOf(observedAt), "dateTime"),
+    /** A YYYY-MM-DD date. */
+    date: (date: string) => format(dayjs(date), "date"),
+    /** A YYYY-MM month. */
+    month: (month: string) => format(dayjs(month), "month"),
+    /** An instant on the reader's own clock. */
+    clock: (instant: number) => format(dayjs(instant), "time"),
+    ago: (instant: number | string) =>
+      dayjs(instant).locale(language).fromNow(),
+    number: (value: number) => value.toLocaleString(language),
+    megabytes: (bytes: number) =>
+      `${(bytes / 1024 / 1024).toLocaleString(language, { maximumFractionDigits: 1 })} MB`,
+
+    regionName,
+    region,
+    place(record: Pick<Observation, "regionCode" | "lat" | "lng">): string {
+      if (record.regionCode) return region(record.regionCode);
+      return t(isInKorea(record) ? "common.noRegion" : "common.outsideKorea");
+    },
+    species: (species: SpeciesName | null) =>
+      species
+        ? species.koreanName || species.scientificName
+        : t("common.unknownSpecies"),
+
+    /** A schema's message about one field. */
+    problem: (message: string) =>
+      isProblem(message)
+        ? t(`refusals.problem.${message}`)
+        : t("refusals.error.invalid"),
+    /** Why a call to the server failed. */
+    failure(failure: ApiFailure): string {
+      if (failure.kind !== "answered") return t("common.cannotConnect");
+      return isErrorCode(failure.code)
+        ? t(`refusals.error.${failure.code}`)
+        : failure.message;
+    },
+  };
+}
+
+export type Formats = ReturnType<typeof createFormats>;

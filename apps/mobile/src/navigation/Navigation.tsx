@@ -1,0 +1,101 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { IconButton } from "../components/base";
+import type { StackParams } from "../constants";
+import { useAccount, useAppSelector, useTheme } from "../hooks";
+import * as screens from "../screens";
+import { linking } from "./linking";
+import { TabNavigator } from "./TabNavigator";
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+export function Navigation() {
+  const { t } = useTranslation();
+  const theme = useNavigationTheme();
+  const account = useAccount();
+  const welcomed = useAppSelector((state) => state.settings.welcomed);
+
+  return (
+    <NavigationContainer theme={theme} linking={linking}>
+      <Stack.Navigator
+        initialRouteName={welcomed || account ? "Tabs" : "Welcome"}
+        screenOptions={({ route, navigation }) => ({
+          title: t(`screens.${route.name}`),
+          headerTitleAlign: "center",
+          // The stock button's label is English in every language.
+          headerLeft: ({ canGoBack }) =>
+            canGoBack && (
+              <IconButton
+                icon="chevron-back-outline"
+                label={t("common.back")}
+                onPress={() => navigation.goBack()}
+              />
+            ),
+        })}
+      >
+        <Stack.Screen
+          name="Tabs"
+          component={TabNavigator}
+          options={{ headerShown: false }}
+        />
+        <Stack.Screen
+          name="Welcome"
+          component={screens.WelcomeScreen}
+          options={{ headerShown: false }}
+        />
+        <Stack.Screen name="SignIn" component={screens.SignInScreen} />
+        <Stack.Screen name="SignUp" component={screens.SignUpScreen} />
+        <Stack.Screen name="Settings" component={screens.SettingsScreen} />
+        <Stack.Screen name="Record" component={screens.RecordDetailScreen} />
+        <Stack.Screen name="Observer" component={screens.ObserverScreen} />
+        <Stack.Screen
+          name="SpeciesSearch"
+          component={screens.SpeciesSearchScreen}
+        />
+        <Stack.Screen name="Species" component={screens.SpeciesScreen} />
+        <Stack.Screen name="Mission" component={screens.MissionScreen} />
+        {account && (
+          <Stack.Group navigationKey={account.id}>
+            <Stack.Screen
+              name="RecordForm"
+              component={screens.RecordFormScreen}
+            />
+            <Stack.Screen
+              name="MissionEditor"
+              component={screens.MissionEditorScreen}
+            />
+            <Stack.Screen
+              name="EditProfile"
+              component={screens.EditProfileScreen}
+            />
+          </Stack.Group>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function useNavigationTheme(): Theme {
+  const { dark, colors } = useTheme();
+  return useMemo(
+    () => ({
+      dark,
+      fonts: DefaultTheme.fonts,
+      colors: {
+        primary: colors.accentStrong,
+        background: colors.page,
+        card: colors.header,
+        text: colors.text,
+        border: colors.hairline,
+        notification: colors.unsentBand,
+      },
+    }),
+    [dark, colors],
+  );
+}

@@ -1,0 +1,80 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useTranslation } from "react-i18next";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Icon, IconButton, type IconName } from "../components/base";
+import { space, type ScreenProps, type TabParams } from "../constants";
+import { useAppSelector, useTheme } from "../hooks";
+import {
+  ExploreScreen,
+  HomeScreen,
+  MapScreen,
+  MissionsScreen,
+  ProfileScreen,
+} from "../screens";
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+// Korean labels clip at the default height.
+const BAR_HEIGHT = 60;
+
+const icons: Record<keyof TabParams, IconName> = {
+  Home: "home-outline",
+  Explore: "search-outline",
+  Map: "map-outline",
+  Missions: "flag-outline",
+  Profile: "person-outline",
+};
+
+export function TabNavigator({ navigation }: ScreenProps<"Tabs">) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const unsentCount = useAppSelector((state) => state.notebook.unsentCount);
+
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => ({
+        title: t(`screens.${route.name}`),
+        headerTitleAlign: "center",
+        headerLeftContainerStyle: { paddingLeft: space.xs },
+        headerRightContainerStyle: { paddingRight: space.xs },
+        tabBarAccessibilityLabel: t(`screens.${route.name}`),
+        tabBarInactiveTintColor: colors.label,
+        tabBarLabelStyle: { fontSize: 12 },
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
+        tabBarIcon: ({ focused }) => (
+          <Icon name={icons[route.name]} color={focused ? "accent" : "label"} />
+        ),
+      })}
+    >
+      <Tab.Screen
+        name="Home"
+        component={HomeScreen}
+        options={{
+          headerTitle: t("common.appName"),
+          headerLeft: () => (
+            <IconButton
+              icon="settings-outline"
+              label={t("screens.Settings")}
+              onPress={() => navigation.navigate("Settings")}
+            />
+          ),
+        }}
+      />
+      <Tab.Screen name="Explore" component={ExploreScreen} />
+      <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Missions" component={MissionsScreen} />
+      <Tab.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={{
+          tabBarBadge: unsentCount || undefined,
+          tabBarBadgeStyle: {
+            backgroundColor: colors.unsentBand,
+            color: colors.onBand,
+          },
+        }}
+      />
+    </Tab.Navigator>
+  );
+}

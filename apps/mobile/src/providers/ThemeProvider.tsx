@@ -1,0 +1,34 @@
+import { config } from "@gluestack-ui/config";
+import { GluestackUIProvider } from "@gluestack-ui/themed";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useMemo, type ReactNode } from "react";
+import { useColorScheme } from "react-native";
+import { palettes } from "../constants";
+import { ThemeContext, useAppSelector } from "../hooks";
+import { paintSystemChrome } from "../platform/systemChrome";
+
+type ThemeProviderProps = { children: ReactNode };
+
+export function ThemeProvider({ children }: ThemeProviderProps) {
+  const appearance = useAppSelector((state) => state.settings.appearance);
+  const deviceScheme = useColorScheme();
+  const scheme =
+    appearance === "device" ? (deviceScheme ?? "light") : appearance;
+  const theme = useMemo(
+    () => ({ dark: scheme === "dark", colors: palettes[scheme] }),
+    [scheme],
+  );
+
+  useEffect(() => {
+    paintSystemChrome(theme.dark, theme.colors.page);
+  }, [theme]);
+
+  return (
+    <ThemeContext value={theme}>
+      <GluestackUIProvider config={config} colorMode={scheme}>
+        <StatusBar style={theme.dark ? "light" : "dark"} />
+        {children}
+      </GluestackUIProvider>
+    </ThemeContext>
+  );
+}

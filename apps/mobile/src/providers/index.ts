@@ -1,0 +1,2 @@
+export * from "./AppProviders";
+export * from "./StartupGate";

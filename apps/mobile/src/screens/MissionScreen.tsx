@@ -1,0 +1,3 @@
+export function MissionScreen() {
+  return null;
+}

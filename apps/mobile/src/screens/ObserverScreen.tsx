@@ -1,0 +1,3 @@
+export function ObserverScreen() {
+  return null;
+}

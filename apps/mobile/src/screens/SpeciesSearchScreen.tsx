@@ -1,0 +1,3 @@
+export function SpeciesSearchScreen() {
+  return null;
+}

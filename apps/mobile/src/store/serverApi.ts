@@ -1,0 +1,39 @@
+import { ApiError, type ApiFailure } from "@deulpan/api-client";
+import { createApi, fakeBaseQuery } from "@reduxjs/toolkit/query/react";
+
+/** The cache of what the server says. Each area injects its own endpoints. */
+export const serverApi = createApi({
+  reducerPath: "server",
+  baseQuery: fakeBaseQuery<ApiFailure>(),
+  refetchOnReconnect: true,
+  tagTypes: [
+    "Record",
+    "Records",
+    "Suggestions",
+    "Comments",
+    "Mission",
+    "Missions",
+    "User",
+  ],
+  endpoints: () => ({}),
+});
+
+/** Turns a call of the API client into a `queryFn`'s result. */
+export async function attempt<Data>(
+  call: Promise<Data>,
+): Promise<{ data: Data } | { error: ApiFailure }> {
+  try {
+    return { data: await call };
+  } catch (error) {
+    if (error instanceof ApiError) return { error: error.failure };
+    throw error;
+  }
+}
+
+/** The failure behind a hook's `error`, or behind a rejected call. */
+export function failureOf(error: unknown): ApiFailure | null {
+  if (error instanceof ApiError) return error.failure;
+  return typeof error === "object" && error !== null && "kind" in error
+    ? (error as ApiFailure)
+    : null;
+}

@@ -1,0 +1,25 @@
+import type { Account } from "@deulpan/domain";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+type SessionState = {
+  /** Null for a guest. An expired session keeps its account, so that recording goes on. */
+  account: Account | null;
+  token: string | null;
+};
+
+const guest: SessionState = { account: null, token: null };
+
+export const sessionSlice = createSlice({
+  name: "session",
+  initialState: guest,
+  reducers: {
+    sessionChanged: (
+      session,
+      { payload }: PayloadAction<Partial<SessionState>>,
+    ) => ({ ...session, ...payload }),
+    /** Every slice that holds something of the account empties itself on this. */
+    signedOut: () => guest,
+  },
+});
+
+export const { sessionChanged, signedOut } = sessionSlice.actions;
