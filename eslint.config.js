@@ -7,7 +7,7 @@ import typescript from "typescript-eslint";
 const deviceModules = [
   "expo-*",
   "!expo-image",
-  "!expo-status-bar",
+
   "@react-native-async-storage/*",
   "@react-native-community/*",
   "react-native-maps",

@@ -1,6 +1,5 @@
 import { config } from "@gluestack-ui/config";
 import { GluestackUIProvider } from "@gluestack-ui/themed";
-import { StatusBar } from "expo-status-bar";
 import { useEffect, useMemo, type ReactNode } from "react";
 import { useColorScheme } from "react-native";
 import { palettes } from "../constants";
@@ -26,7 +25,6 @@ export function ThemeProvider({ children }: ThemeProviderProps) {
   return (
     <ThemeContext value={theme}>
       <GluestackUIProvider config={config} colorMode={scheme}>
-        <StatusBar style={theme.dark ? "light" : "dark"} />
         {children}
       </GluestackUIProvider>
     </ThemeContext>

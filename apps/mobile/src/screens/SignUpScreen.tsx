@@ -1,3 +1,70 @@
-export function SignUpScreen() {
-  return null;
+import { limits, signUpSchema } from "@deulpan/domain";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import {
+  DisplayNameField,
+  EmailField,
+  PasswordField,
+} from "../components/account";
+import { Button, Text } from "../components/base";
+import { InlineError } from "../components/feedback";
+import { ScrollPage, Separator } from "../components/layout";
+import type { ScreenProps } from "../constants";
+import { useSignIn } from "../hooks/account/useSignIn";
+import { api } from "../store/api";
+
+export function SignUpScreen({ navigation }: ScreenProps<"SignUp">) {
+  const { t } = useTranslation();
+  const { enter, requestLink, linkSentTo, busy, error } = useSignIn();
+  const form = useForm({
+    resolver: zodResolver(signUpSchema),
+    defaultValues: { displayName: "", email: "", password: "" },
+  });
+
+  const submit = form.handleSubmit((values) =>
+    enter(() => api.auth.signUp(values)),
+  );
+
+  async function sendLink(): Promise<void> {
+    form.clearErrors();
+    const { email, displayName } = form.getValues();
+    if (await form.trigger(["email", "displayName"]))
+      await requestLink({ email, displayName });
+  }
+
+  return (
+    <ScrollPage padded>
+      <DisplayNameField control={form.control} name="displayName" />
+      <EmailField control={form.control} name="email" />
+      <PasswordField
+        control={form.control}
+        name="password"
+        required
+        hint={t("account.passwordHint", limits.password)}
+        autoComplete="new-password"
+        onSubmitEditing={submit}
+      />
+      <InlineError message={error} />
+      <Button label={t("screens.SignUp")} busy={busy} onPress={submit} />
+      <Button
+        kind="outlined"
+        icon="mail-outline"
+        label={t("account.sendLink")}
+        disabled={busy}
+        onPress={sendLink}
+      />
+      {linkSentTo && (
+        <Text aria-live="polite" variant="strong" color="named">
+          {t("account.signUpLinkSent", { email: linkSentTo })}
+        </Text>
+      )}
+      <Separator />
+      <Button
+        kind="plain"
+        label={t("account.toSignIn")}
+        onPress={() => navigation.replace("SignIn")}
+      />
+    </ScrollPage>
+  );
 }

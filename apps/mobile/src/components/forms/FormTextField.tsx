@@ -7,7 +7,10 @@ import {
 import { useFormats } from "../../hooks";
 import { TextField, type TextFieldProps } from "./TextField";
 
-type FormTextFieldProps<Values extends FieldValues, Output> = TextFieldProps & {
+export type FormTextFieldProps<
+  Values extends FieldValues,
+  Output,
+> = TextFieldProps & {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 };

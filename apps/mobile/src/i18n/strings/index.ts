@@ -1,4 +1,6 @@
+export { account } from "./account";
 export { common } from "./common";
 export { refusals } from "./refusals";
 export { screens } from "./screens";
+export { settings } from "./settings";
 export { terms } from "./terms";

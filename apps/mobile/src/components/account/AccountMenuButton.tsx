@@ -1,0 +1,77 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  useAppNavigation,
+  useAppSelector,
+  useSignedInAction,
+} from "../../hooks";
+import { deleteAccount, signOut } from "../../store/account";
+import { IconButton } from "../base";
+import { ConfirmSheet, MenuSheet, showToast } from "../feedback";
+
+export function AccountMenuButton() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const signedIn = useSignedInAction();
+  const unsent = useAppSelector((state) => state.notebook.unsentCount);
+  const [open, setOpen] = useState<"menu" | "signOut" | "delete" | null>(null);
+  const close = (): void => setOpen(null);
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal-outline"
+        label={t("account.menu")}
+        onPress={() => setOpen("menu")}
+      />
+      {open === "menu" && (
+        <MenuSheet
+          title={t("account.menu")}
+          onClose={close}
+          items={[
+            {
+              icon: "create-outline",
+              label: t("screens.EditProfile"),
+              onPress: signedIn(() => navigation.navigate("EditProfile")),
+            },
+            {
+              icon: "log-out-outline",
+              label: t("account.signOut"),
+              onPress: () => setOpen("signOut"),
+            },
+            {
+              icon: "trash-outline",
+              label: t("account.deleteAccount"),
+              danger: true,
+              onPress: signedIn(() => setOpen("delete")),
+            },
+          ]}
+        />
+      )}
+      {open === "signOut" && (
+        <ConfirmSheet
+          title={t("account.signOut")}
+          message={
+            unsent > 0
+              ? t("account.signOutUnsent", { count: unsent })
+              : t("account.signOutAllSent")
+          }
+          confirmLabel={t("account.signOut")}
+          onConfirm={signOut}
+          onClose={close}
+        />
+      )}
+      {open === "delete" && (
+        <ConfirmSheet
+          title={t("account.deleteAccount")}
+          message={t("account.deleteAccountWarning")}
+          confirmLabel={t("account.deleteAccount")}
+          onConfirm={() =>
+            deleteAccount().then(() => showToast(t("account.accountDeleted")))
+          }
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

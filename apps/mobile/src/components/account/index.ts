@@ -1,0 +1,3 @@
+export * from "./AccountMenuButton";
+export * from "./CredentialFields";
+export * from "./FieldScene";

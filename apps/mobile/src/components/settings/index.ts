@@ -1,0 +1,2 @@
+export * from "./SettingLine";
+export * from "./StorageSection";

@@ -1,0 +1,25 @@
+import { imageCache } from "../platform/imageCache";
+import { currentNotebook } from "./notebook";
+import { clearStoredCaches } from "./storedValue";
+
+export type StorageUse = { unsentBytes: number; clearableBytes: number };
+
+export async function measureStorage(): Promise<StorageUse> {
+  const [notebook, imageBytes] = await Promise.all([
+    currentNotebook()?.storageUsed(),
+    imageCache.bytes(),
+  ]);
+  return {
+    unsentBytes: notebook?.unsentBytes ?? 0,
+    clearableBytes: (notebook?.clearableBytes ?? 0) + imageBytes,
+  };
+}
+
+/** Removes only what the server also holds. */
+export async function clearStorage(): Promise<void> {
+  await Promise.all([
+    currentNotebook()?.clearSyncedFiles(),
+    imageCache.clear(),
+    clearStoredCaches(),
+  ]);
+}
