@@ -3,7 +3,7 @@ import type { Mission } from "./mission";
 import type { Observation } from "./observation";
 import { regionCovers } from "./place";
 import { polygonHolds } from "./polygon";
-import type { TagRefusal } from "./vocabulary";
+import type { MissionState, TagRefusal } from "./vocabulary";
 
 export type MissionRules = Pick<
   Mission,
@@ -13,6 +13,15 @@ export type TaggedFind = Pick<
   Observation,
   "taxonGroup" | "observedAt" | "lat" | "lng" | "regionCode" | "visibility"
 >;
+
+/** Only forwards, a step at a time: closing a draft would publish it. */
+export function canMoveMission(from: MissionState, to: MissionState): boolean {
+  return (
+    from === to ||
+    (from === "draft" && to === "open") ||
+    (from === "open" && to === "closed")
+  );
+}
 
 export function hasArea(
   mission: Pick<Mission, "areaRegionCodes" | "areaPolygon">,

@@ -6,8 +6,11 @@ import { problem } from "./problems";
 
 export const polygonSchema = z
   .array(pointSchema)
-  .min(3, problem("polygonSize"))
   .max(limits.polygonPoints, { ...problem("polygonSize"), abort: true })
+  .refine((points) => edgesOf(points).length >= 3, {
+    ...problem("polygonSize"),
+    abort: true,
+  })
   .refine((points) => !crossesItself(points), problem("polygonCrossesItself"));
 
 /** The outline itself counts as inside. */
@@ -22,19 +25,35 @@ export function polygonHolds(
   return classifyPoint(ring, [lng, lat]) <= 0;
 }
 
+type Edge = [Point, Point];
+
+/** A corner tapped twice, or the first one repeated at the end, makes no edge. */
+function edgesOf(points: readonly Point[]): Edge[] {
+  return points
+    .map((start, i): Edge => [start, points[(i + 1) % points.length]])
+    .filter(([start, end]) => start.lat !== end.lat || start.lng !== end.lng);
+}
+
+/** Touching counts, as when a corner lies on another edge. */
 function crossesItself(points: readonly Point[]): boolean {
-  const edges = points.map((start, i): Edge => [
-    start,
-    points[(i + 1) % points.length],
-  ]);
+  const edges = edgesOf(points);
   return edges.some((edge, i) =>
-    edges
-      .slice(i + 2)
-      .some((other) => straddles(edge, other) && straddles(other, edge)),
+    edges.some(
+      (other, j) =>
+        j !== i &&
+        ((straddles(edge, other) && straddles(other, edge)) ||
+          (j !== (i + 1) % edges.length && liesOn(edge, other[0]))),
+    ),
   );
 }
 
-type Edge = [Point, Point];
+function liesOn([a, b]: Edge, c: Point): boolean {
+  return (
+    turn(a, b, c) === 0 &&
+    (c.lat - a.lat) * (c.lat - b.lat) <= 0 &&
+    (c.lng - a.lng) * (c.lng - b.lng) <= 0
+  );
+}
 
 function straddles([a, b]: Edge, [c, d]: Edge): boolean {
   return turn(a, b, c) * turn(a, b, d) < 0;
