@@ -60,6 +60,7 @@ export function createTransport(options: ApiOptions) {
     send: Exchange,
     cancel?: AbortSignal,
   ): Promise<RawAnswer> {
+    if (cancel?.aborted) throw new ApiError({ kind: "unreachable" });
     const controller = new AbortController();
     const abort = (): void => controller.abort();
     let timer = setTimeout(abort, stallMs);

@@ -1,2 +1,4 @@
+export { openNotebook } from "./notebook";
 export * from "./ports";
+export { CACHE_KEY_PREFIX } from "./store/keys";
 export * from "./types";

@@ -10,7 +10,7 @@ export type KeyValueStore = {
 export type FileStore = {
   /** Null when the file is absent. */
   size(name: string): Promise<number | null>;
-  list(): Promise<{ name: string; bytes: number }[]>;
+  list(): Promise<string[]>;
   /** Does nothing when the file is absent. */
   remove(name: string): Promise<void>;
   /** Leaves no file behind when it fails or the answer is not a 200. */

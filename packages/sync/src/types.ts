@@ -14,6 +14,7 @@ import type { Device } from "./ports";
 export type Attachment = {
   id: string;
   kind: MediaKind;
+  /** The id and an extension, by which the file is found again once synced. */
   fileName: string;
   mimeType: string;
   bytes: number;
@@ -89,11 +90,19 @@ export type NotebookSnapshot = {
   deliveries: Readonly<Record<string, Delivery>>;
   /** Drafts, edits and deletes that the server has not acknowledged. */
   unsentCount: number;
+  /** Stored changes that are damaged or in a later release's format. They are left as they are. */
+  unreadableCount: number;
   activity: SyncActivity;
 };
 
 /** The form as last autosaved. Its `values` are the app's to define and to version. */
 export type OpenForm = { values: unknown; fileNames: string[] };
+
+export type StorageUsed = {
+  unsentBytes: number;
+  clearableBytes: number;
+  thumbnailBytes: number;
+};
 
 export type NotebookOptions = Device & {
   owner: Person;
@@ -109,7 +118,7 @@ export type Notebook = {
   subscribe(listener: () => void): () => void;
   /** Saving an id again replaces its content, so a double tap makes one record. */
   save(id: string, content: RecordContent): Promise<void>;
-  /** Takes only what the observer changed. */
+  /** Takes only what the observer changed. Rejects when the record is gone. */
   edit(id: string, changes: Partial<RecordContent>): Promise<void>;
   remove(id: string): Promise<void>;
   /** Takes in a fresher server copy of an own record, such as one read by id. */
@@ -127,12 +136,9 @@ export type Notebook = {
     /** Also deletes the form's files that no record uses. */
     discard(slot: string): Promise<void>;
   };
-  storageUsed(): Promise<{ unsentBytes: number; clearableBytes: number }>;
-  /** Deletes only files that the server also holds. */
+  storageUsed(): Promise<StorageUsed>;
+  /** Deletes only originals that the server also holds. Thumbnails stay. */
   clearSyncedFiles(): Promise<void>;
   /** Stops all work. `signOut` drops the copy of synced records and keeps the outbox and forms; `erase` drops all. */
   close(reason?: "signOut" | "erase"): Promise<void>;
 };
-
-/** Rejects when the store cannot be read. */
-export type OpenNotebook = (options: NotebookOptions) => Promise<Notebook>;

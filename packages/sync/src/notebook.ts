@@ -1,0 +1,157 @@
+import { editOf, saveOf } from "./actions";
+import type { KeyValueStore } from "./ports";
+import { openRunner } from "./runner";
+import { openStores } from "./store";
+import { attachmentsOf, type Action } from "./store/change";
+import type { Context } from "./store/context";
+import { createForms } from "./store/forms";
+import { idsOf } from "./store/pending";
+import { attempt } from "./store/values";
+import type {
+  Notebook,
+  NotebookOptions,
+  NotebookRecord,
+  NotebookSnapshot,
+} from "./types";
+import { overlay } from "./view/overlay";
+import { createSnapshots } from "./view/snapshot";
+
+/** Opens one account's records and starts sending what is due. Rejects when the store cannot be read. */
+export async function openNotebook(
+  options: NotebookOptions,
+): Promise<Notebook> {
+  const listeners = new Set<() => void>();
+  const changedIds = new Set<string>();
+  let snapshot: NotebookSnapshot | null = null;
+  let closed = false;
+  let sealed = false;
+
+  // An answer that arrives after sign-out must not write the account's records back.
+  const storage: KeyValueStore = {
+    ...options.storage,
+    async set(key, value) {
+      if (sealed) throw new Error("The notebook is closed");
+      await options.storage.set(key, value);
+    },
+  };
+
+  async function storeWork(key: string, value: string): Promise<void> {
+    for (const evict of sealed ? [] : stores.evictions) {
+      try {
+        return await storage.set(key, value);
+      } catch {
+        await attempt(evict());
+      }
+    }
+    await storage.set(key, value);
+  }
+
+  const context: Context = {
+    ...options,
+    storage,
+    storeWork,
+    writer: Math.random().toString(36).slice(2, 10),
+    isClosed: () => closed,
+    changed(ids = []) {
+      for (const id of ids) changedIds.add(id);
+      snapshot = null;
+      listeners.forEach((listener) => listener());
+    },
+  };
+  const stores = await openStores(context);
+  const { outbox, progress, copy, shelf } = stores;
+  const runner = await openRunner(context, stores);
+  const nextSnapshot = createSnapshots(context, stores, runner);
+  context.changed(idsOf(copy.all()));
+  void runner.run(false);
+
+  async function record(
+    id: string,
+    decide: (shown: NotebookRecord | undefined) => Action | null,
+  ): Promise<void> {
+    let action: Action | null = null;
+    await outbox.append(
+      id,
+      () => (action = decide(overlay(context, stores, id))),
+    );
+    if (action) send(id, action);
+  }
+
+  function send(id: string, action: Action): void {
+    shelf.claim(attachmentsOf(action));
+    if (action.kind === "delete" || action.content.media)
+      runner.sender.callOff(id);
+    void runner.run(runner.gate.hold()?.stage === "retrying");
+  }
+
+  function refuseDeleted(id: string): void {
+    if (outbox.get(id)?.deleted || copy.wasDeleted(id))
+      throw new Error("This record was deleted");
+  }
+
+  return {
+    snapshot() {
+      snapshot ??= nextSnapshot(changedIds);
+      changedIds.clear();
+      return snapshot;
+    },
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+
+    save: (id, content) =>
+      record(id, (shown) => {
+        refuseDeleted(id);
+        return saveOf(shown, content);
+      }),
+
+    edit: (id, changes) =>
+      record(id, (shown) => {
+        refuseDeleted(id);
+        if (!shown) throw new Error("This record is not on this phone");
+        return editOf(shown, changes);
+      }),
+
+    // Even a draft is deleted on the server, since a request for it may have got through unanswered.
+    async remove(id) {
+      const { changes = [], deleted } = outbox.get(id) ?? {};
+      if (deleted) return;
+      await record(id, () => ({ kind: "delete" }));
+      const names = changes
+        .flatMap(({ action }) => attachmentsOf(action))
+        .map((item) => item.fileName);
+      await attempt(outbox.remove(changes).then(() => shelf.release(names)));
+    },
+
+    async absorb(fresh) {
+      if (!closed && fresh.ownerId === options.owner.id)
+        await copy.apply({ items: [fresh] });
+    },
+
+    syncNow: runner.syncNow,
+    syncDue: () => runner.run(false),
+
+    async retry(id) {
+      const pending = outbox.get(id);
+      if (pending && progress.setback(pending)?.refusal)
+        await progress.setSetback(id, null);
+      runner.sender.hurry([id]);
+      await runner.run(true);
+    },
+
+    forms: createForms(context, shelf.release),
+    storageUsed: shelf.used,
+    clearSyncedFiles: shelf.clearOriginals,
+
+    async close(reason) {
+      closed = true;
+      runner.stop();
+      await outbox.flush();
+      sealed = true;
+      if (reason === "erase") await stores.eraseUnsent();
+      if (reason) for (const evict of stores.evictions) await evict();
+    },
+  };
+}

@@ -1,0 +1,80 @@
+import type { Observation } from "@deulpan/domain";
+import type { Attachment, RecordContent } from "../types";
+import { attachmentsOf, type Change, type EditedFields } from "./change";
+
+/** All that the server has yet to acknowledge about one record. */
+export type Pending = {
+  id: string;
+  /** Oldest first. */
+  changes: Change[];
+  latestOrder: number;
+  deleted: boolean;
+  /** The first Save. */
+  draft: { change: Change; content: RecordContent } | null;
+  /** The last value of each field that was set after it. */
+  edits: EditedFields;
+  mediaEdits: { ids: string[]; droppedIds: string[] }[];
+  /** The files that the record still holds, by media id. */
+  attachments: Map<string, Attachment>;
+};
+
+export function foldChanges(id: string, unordered: Change[]): Pending {
+  const changes = [...unordered].sort((a, b) => a.order - b.order);
+  const pending: Pending = {
+    id,
+    changes,
+    latestOrder: changes[changes.length - 1].order,
+    deleted: false,
+    draft: null,
+    edits: {},
+    mediaEdits: [],
+    attachments: new Map(),
+  };
+  for (const change of changes) {
+    const { action } = change;
+    if (action.kind === "delete")
+      return { ...pending, deleted: true, attachments: new Map() };
+
+    for (const item of attachmentsOf(action))
+      pending.attachments.set(item.id, item);
+    if (action.kind === "create" && change === changes[0]) {
+      pending.draft = { change, content: action.content };
+      continue;
+    }
+    const { media, ...fields } = action.content;
+    const droppedIds = action.kind === "edit" ? action.droppedMediaIds : [];
+    Object.assign(pending.edits, fields);
+    if (media) pending.mediaEdits.push({ ids: idsOf(media), droppedIds });
+    for (const droppedId of droppedIds) pending.attachments.delete(droppedId);
+  }
+  return pending;
+}
+
+export function idsOf(items: readonly { id: string }[]): string[] {
+  return items.map((item) => item.id);
+}
+
+/**
+ * The record's media once the edits are laid over the server's. What another
+ * phone added meanwhile stays, and what it removed stays removed.
+ */
+export function mediaIdsOf(
+  pending: Pending,
+  stored: Observation | undefined,
+): string[] {
+  const storedIds = idsOf(stored?.media ?? []);
+  const edited = pending.mediaEdits.reduce(
+    (current, { ids, droppedIds }) => [
+      ...ids,
+      ...current.filter((id) => !ids.includes(id) && !droppedIds.includes(id)),
+    ],
+    stored ? storedIds : idsOf(pending.draft?.content.media ?? []),
+  );
+  const unsentIds = pending.changes
+    .filter((change) => !stored || change !== pending.draft?.change)
+    .flatMap((change) => idsOf(attachmentsOf(change.action)));
+  const available = edited.filter(
+    (id) => storedIds.includes(id) || unsentIds.includes(id),
+  );
+  return available.length > 0 ? available : storedIds;
+}

@@ -1,0 +1,94 @@
+import {
+  statusAfterOwnerNaming,
+  type Media,
+  type Observation,
+  type SyncState,
+} from "@deulpan/domain";
+import type { Stores } from "../store";
+import type { Context } from "../store/context";
+import { mediaIdsOf, type Pending } from "../store/pending";
+import type { Attachment, NotebookRecord } from "../types";
+
+function asMedia({ id, kind, width, height, durationS }: Attachment): Media {
+  return {
+    id,
+    kind,
+    width,
+    height,
+    durationS,
+    storagePath: "",
+    url: "",
+    thumbUrl: null,
+    smallThumbUrl: null,
+    thumbhash: null,
+  };
+}
+
+function draftRecord(
+  { owner, regionAt }: Context,
+  { id, draft }: Pending,
+): Observation | undefined {
+  if (!draft) return undefined;
+  const { content, change } = draft;
+  const savedAt = new Date(change.order).toISOString();
+  return {
+    ...content,
+    id,
+    ownerId: owner.id,
+    owner,
+    media: [],
+    idStatus: statusAfterOwnerNaming(content.speciesId, false),
+    regionCode: regionAt(content),
+    obscured: false,
+    syncState: "draft",
+    createdAt: savedAt,
+    updatedAt: savedAt,
+  };
+}
+
+function withChanges(
+  context: Context,
+  pending: Pending,
+  stored: Observation | undefined,
+): Observation | undefined {
+  const base = stored ?? draftRecord(context, pending);
+  if (!base || pending.deleted) return undefined;
+
+  const record = { ...base, ...pending.edits };
+  if (record.lat !== base.lat || record.lng !== base.lng)
+    record.regionCode = context.regionAt(record);
+  if (record.speciesId !== base.speciesId)
+    record.idStatus = statusAfterOwnerNaming(record.speciesId, false);
+  const known = [
+    ...base.media,
+    ...[...pending.attachments.values()].map(asMedia),
+  ];
+  record.media = mediaIdsOf(pending, stored).flatMap(
+    (id) => known.find((item) => item.id === id) ?? [],
+  );
+  return record;
+}
+
+/** The record as the observer last left it, or undefined when it is deleted or not on the phone. */
+export function overlay(
+  context: Context,
+  { outbox, copy, shelf }: Stores,
+  id: string,
+  syncState: SyncState = "synced",
+): NotebookRecord | undefined {
+  const pending = outbox.get(id);
+  const stored = copy.get(id);
+  const record = pending ? withChanges(context, pending, stored) : stored;
+  if (!record || copy.wasDeleted(id)) return undefined;
+  return {
+    ...record,
+    syncState,
+    onServer: stored !== undefined,
+    media: record.media.map((item) => ({
+      ...item,
+      fileName:
+        pending?.attachments.get(item.id)?.fileName ?? shelf.original(item.id),
+      thumbFileName: shelf.thumbnail(item.id),
+    })),
+  };
+}
