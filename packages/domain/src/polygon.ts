@@ -22,7 +22,11 @@ export function polygonHolds(
     corner.lng,
     corner.lat,
   ]);
-  return classifyPoint(ring, [lng, lat]) <= 0;
+  return (
+    classifyPoint(ring, [lng, lat]) <= 0 ||
+    // The library misses some corners.
+    polygon.some((corner) => corner.lat === lat && corner.lng === lng)
+  );
 }
 
 type Edge = [Point, Point];
