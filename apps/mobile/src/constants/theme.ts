@@ -26,6 +26,10 @@ const light = {
   warning: "#92400e",
   scrim: "rgba(0, 0, 0, 0.6)",
   onScrim: "#ffffff",
+  mapSea: "#cfe6ee",
+  mapLand: "#f7f6f1",
+  mapBorder: "#8a9496",
+  mapArea: "rgba(8, 145, 178, 0.2)",
 };
 export type Colors = typeof light;
 
@@ -51,6 +55,10 @@ const dark: Colors = {
   unnamed: "#f472b6",
   error: "#f87171",
   warning: "#fbbf24",
+  mapSea: "#0b1a21",
+  mapLand: "#27272a",
+  mapBorder: "#71717a",
+  mapArea: "rgba(34, 211, 238, 0.2)",
 };
 
 export const palettes = { light, dark };

@@ -5,6 +5,7 @@ import { restoreSession, restoreToken } from "./account";
 import { currentNotebook } from "./notebook";
 import { restoreSettings } from "./preferences";
 import { serverApi } from "./serverApi";
+import { followSpeciesList } from "./speciesList";
 import { store } from "./store";
 
 let restoring: Promise<void> | null = null;
@@ -47,7 +48,9 @@ export function followDevice(): () => void {
     if (state === "active") void wake();
   });
   const unsubscribe = network.subscribe(reportConnection);
+  const leaveSpeciesList = followSpeciesList();
   return () => {
+    leaveSpeciesList();
     foreground.remove();
     unsubscribe();
   };

@@ -1,15 +1,19 @@
 import { configureStore } from "@reduxjs/toolkit";
+import { exploreSlice } from "./explore";
 import { notebookReducer } from "./notebookState";
 import { serverApi } from "./serverApi";
 import { sessionSlice } from "./session";
 import { settingsSlice } from "./settings";
+import { speciesSlice } from "./speciesState";
 
 export const store = configureStore({
   reducer: {
+    explore: exploreSlice.reducer,
     notebook: notebookReducer,
     server: serverApi.reducer,
     session: sessionSlice.reducer,
     settings: settingsSlice.reducer,
+    species: speciesSlice.reducer,
   },
   // Both checks walk the whole state, which holds thousands of records.
   middleware: (defaults) =>

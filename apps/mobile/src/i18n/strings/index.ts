@@ -3,4 +3,5 @@ export { common } from "./common";
 export { refusals } from "./refusals";
 export { screens } from "./screens";
 export { settings } from "./settings";
+export { species } from "./species";
 export { terms } from "./terms";

@@ -1,0 +1,4 @@
+export { GroupLabel } from "./GroupLabel";
+export { NationalStatus } from "./NationalStatus";
+export { SpeciesPicker } from "./SpeciesPicker";
+export { SpeciesSearch } from "./SpeciesSearch";

@@ -1,0 +1,72 @@
+import { openSpeciesPack, type SpeciesList } from "@deulpan/domain";
+import { files } from "../platform/files";
+import { network } from "../platform/network";
+import { api } from "./api";
+import { speciesChanged } from "./speciesState";
+import { store } from "./store";
+
+const LIST_FILE = "species-v1.json";
+// Apart from the list, so that asking for a newer one reads a few bytes and not megabytes.
+const ETAG_FILE = "species-v1.etag";
+
+let reading: Promise<void> | null = null;
+let updating: Promise<void> | null = null;
+
+/** Opens the phone's copy when it is first needed, and fetches the list if there is none. */
+export async function openSpeciesList(): Promise<void> {
+  if (store.getState().species.read) return;
+  reading ??= readCopy().then(async (copy) => {
+    const list = store.getState().species.list ?? copy;
+    store.dispatch(speciesChanged({ list, read: true }));
+    reading = null;
+    if (list) return;
+    // A request under way may carry the ETag of a copy that turned out damaged.
+    await updating;
+    if (!store.getState().species.list) await updateSpeciesList();
+  });
+  await reading;
+}
+
+/** Never rejects: whatever goes wrong, the old list stays and the next try starts afresh. */
+export function updateSpeciesList(): Promise<void> {
+  updating ??= download()
+    .catch(() => undefined)
+    .finally(() => {
+      updating = null;
+      store.dispatch(speciesChanged({ updating: false }));
+    });
+  return updating;
+}
+
+/** Updates the list now and on each reconnect. Returns the way to stop. */
+export function followSpeciesList(): () => void {
+  function updateIfOnline(): void {
+    if (network.current().online) void updateSpeciesList();
+  }
+  updateIfOnline();
+  return network.subscribe(updateIfOnline);
+}
+
+async function readCopy(): Promise<SpeciesList | null> {
+  try {
+    const text = await files.readText(LIST_FILE);
+    return text === null ? null : openSpeciesPack(text);
+  } catch {
+    return null;
+  }
+}
+
+async function download(): Promise<void> {
+  store.dispatch(speciesChanged({ updating: true }));
+  const { read, list } = store.getState().species;
+  const etag = read && !list ? null : await files.readText(ETAG_FILE);
+  const pack = await api.species.pack(etag);
+  if (!pack) return;
+
+  // Opening throws on a cut text or a Wi-Fi portal's page, before anything is replaced.
+  store.dispatch(
+    speciesChanged({ list: openSpeciesPack(pack.text), read: true }),
+  );
+  await files.writeText(LIST_FILE, pack.text);
+  await files.writeText(ETAG_FILE, pack.etag ?? "");
+}
