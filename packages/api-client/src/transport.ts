@@ -4,6 +4,9 @@ import type { z } from "zod";
 import { ApiError } from "./apiError";
 
 const DEFAULT_STALL_MS = 30_000;
+// Progress counts bytes handed to the system, which can hold a whole photo while
+// a slow link drains it; the server then needs time for a long clip.
+const UPLOAD_PATIENCE = 4;
 
 export type RawAnswer = {
   status: number;
@@ -34,7 +37,7 @@ export type ApiOptions = {
   sendFile: SendFile;
   /** Called when the server no longer accepts the token that was sent. */
   onSessionExpired?: (token: string) => void;
-  /** How long a request may go without progress. */
+  /** How long a request may go without progress. An upload gets four times as long. */
   stallMs?: number;
 };
 
@@ -58,15 +61,16 @@ export function createTransport(options: ApiOptions) {
 
   async function exchange(
     send: Exchange,
+    patienceMs: number,
     cancel?: AbortSignal,
   ): Promise<RawAnswer> {
     if (cancel?.aborted) throw new ApiError({ kind: "unreachable" });
     const controller = new AbortController();
     const abort = (): void => controller.abort();
-    let timer = setTimeout(abort, stallMs);
+    let timer = setTimeout(abort, patienceMs);
     function progressed(): void {
       clearTimeout(timer);
-      timer = setTimeout(abort, stallMs);
+      timer = setTimeout(abort, patienceMs);
     }
     cancel?.addEventListener("abort", abort);
 
@@ -124,7 +128,7 @@ export function createTransport(options: ApiOptions) {
         headers: response.headers as RawAnswer["headers"],
         body: response.data,
       };
-    });
+    }, stallMs);
   }
 
   return {
@@ -169,6 +173,7 @@ export function createTransport(options: ApiOptions) {
               onProgress?.(sentBytes);
             },
           }),
+        stallMs * UPLOAD_PATIENCE,
         cancel,
       );
       return readAnswer(answer, schema);
@@ -177,7 +182,7 @@ export function createTransport(options: ApiOptions) {
 }
 
 // A status alone proves nothing: a Wi-Fi portal answers 200 to everything.
-export function readAnswer<Body>(
+function readAnswer<Body>(
   { status, body }: RawAnswer,
   schema: z.ZodType<Body>,
 ): Body {

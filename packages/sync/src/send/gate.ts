@@ -26,6 +26,7 @@ export async function openGate(context: Context) {
   let lifted = false;
   let needsSignIn = false;
   let probing: Promise<boolean> | null = null;
+  let earlyCalls = 0;
 
   function hold(): Hold | null {
     if (!network.current().online) return { stage: "offline" };
@@ -57,13 +58,17 @@ export async function openGate(context: Context) {
   }
 
   async function ask(): Promise<Verdict | null> {
-    try {
+    const callsBefore = earlyCalls;
+    const verdict = await api.me.get().then(
       // One account's drafts never go out under another's token.
-      const { id } = await api.me.get();
-      return id === owner.id ? null : { kind: "needsSignIn" };
-    } catch (error) {
-      return judge(error);
-    }
+      ({ id }): Verdict | null =>
+        id === owner.id ? null : { kind: "needsSignIn" },
+      judge,
+    );
+    // The observer may have signed in while the answer was on its way.
+    const outdated =
+      verdict?.kind === "needsSignIn" && earlyCalls > callsBefore;
+    return outdated && !context.isClosed() ? ask() : verdict;
   }
 
   function startProbe(): Promise<boolean> {
@@ -89,6 +94,7 @@ export async function openGate(context: Context) {
     async probe(early: boolean): Promise<boolean> {
       if (!network.current().online || isThrottled()) return false;
       if (!early && hold()) return false;
+      if (early) earlyCalls += 1;
       probing ??= startProbe();
       return probing;
     },

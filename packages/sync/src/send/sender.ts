@@ -71,6 +71,8 @@ export function createSender(
     const verdict = judge(error);
     if (verdict.kind === "refused")
       return progress.setSetback(id, { order, refusal: verdict.refusal });
+    // A sign-in hurries every record, and this one set off with the old token.
+    if (verdict.kind === "needsSignIn" && hurried.has(id)) return;
     if (verdict.kind !== "transient") return gate.shut(verdict);
 
     if ((failuresInARow += 1) >= FAILURES_THAT_SHUT) gate.shut(verdict);

@@ -18,7 +18,7 @@ const SPECIES_PACK_PREFIX = "species";
 const straysSchema = z.record(z.string(), z.number());
 
 function thumbnailName(mediaId: string): string {
-  return `${THUMBNAIL_PREFIX}${mediaId}.webp`;
+  return `${THUMBNAIL_PREFIX}${mediaId}.jpg`;
 }
 
 function mediaIdOf(name: string): string {
