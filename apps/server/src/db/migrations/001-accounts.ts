@@ -1,3 +1,4 @@
+import type { ColumnDefinitionBuilder } from "kysely";
 import {
   addIndex,
   childOf,
@@ -7,25 +8,31 @@ import {
   type Untyped,
 } from "./columns";
 
+function unique(column: ColumnDefinitionBuilder) {
+  return column.notNull().unique();
+}
+
 export async function createAccounts(db: Untyped): Promise<void> {
   await db.schema
     .createTable("users")
     .addColumn("id", "text", key)
-    .addColumn("email", "text", (column) => column.notNull().unique())
+    .addColumn("email", "text", unique)
     .addColumn("passwordHash", "text")
     .addColumn("displayName", "text", required)
-    .addColumn("avatarPath", "text")
+    .addColumn("searchName", "text", required)
+    .addColumn("avatarMediaId", "text")
     .addColumn("createdAt", "bigint", required)
     .addColumn("recordCount", "integer", counter)
     .addColumn("publicRecordCount", "integer", counter)
     .addColumn("lastChange", "integer", counter)
     .execute();
+  await addIndex(db, "users", ["searchName", "id"]);
 
   await db.schema
     .createTable("sessions")
     .addColumn("tokenHash", "text", key)
     .addColumn("userId", "text", childOf("users.id"))
-    .addColumn("createdAt", "bigint", required)
+    .addColumn("expiresAt", "bigint", required)
     .execute();
   await addIndex(db, "sessions", ["userId"]);
 
@@ -41,27 +48,32 @@ export async function createAccounts(db: Untyped): Promise<void> {
     .createTable("attempts")
     .addColumn("key", "text", key)
     .addColumn("count", "integer", required)
-    .addColumn("resetsAt", "bigint", required)
+    .addColumn("expiresAt", "bigint", required)
     .execute();
 
-  // No foreign keys: a row stays until its files are gone.
+  await db.schema
+    .createTable("secrets")
+    .addColumn("name", "text", key)
+    .addColumn("value", "text", required)
+    .execute();
+
   await db.schema
     .createTable("media")
-    .addColumn("storagePath", "text", key)
-    .addColumn("id", "text", required)
-    .addColumn("ownerId", "text", required)
-    .addColumn("claim", "text")
+    .addColumn("id", "text", key)
+    .addColumn("ownerId", "text", childOf("users.id"))
+    .addColumn("storagePath", "text", unique)
+    .addColumn("fileKey", "text", unique)
     .addColumn("observationId", "text")
+    .addColumn("isAvatar", "smallint", counter)
     .addColumn("kind", "text", required)
-    .addColumn("contentType", "text", required)
+    .addColumn("mimeType", "text", required)
     .addColumn("bytes", "bigint", required)
     .addColumn("width", "integer")
     .addColumn("height", "integer")
     .addColumn("durationS", "double precision")
     .addColumn("thumbhash", "text")
-    .addColumn("createdAt", "bigint", required)
-    .addUniqueConstraint("media_ownerId_id", ["ownerId", "id"])
+    .addColumn("uploadedAt", "bigint", required)
     .execute();
   await addIndex(db, "media", ["observationId"]);
-  await addIndex(db, "media", ["claim", "createdAt"]);
+  await addIndex(db, "media", ["ownerId"]);
 }

@@ -8,38 +8,42 @@ export type AccountTables = {
     /** Null for an account made by a magic link. */
     passwordHash: string | null;
     displayName: string;
-    /** The storage path of the media that the profile claims. */
-    avatarPath: string | null;
+    /** The name in lower case, since the two databases fold case differently. */
+    searchName: string;
+    avatarMediaId: string | null;
     createdAt: number;
     recordCount: Generated<number>;
     publicRecordCount: Generated<number>;
     /** The number of the latest change to this user's records. */
     lastChange: Generated<number>;
   };
-  sessions: { tokenHash: string; userId: string; createdAt: number };
+  sessions: { tokenHash: string; userId: string; expiresAt: number };
   magicLinks: {
     tokenHash: string;
     email: string;
     displayName: string | null;
     expiresAt: number;
   };
-  attempts: { key: string; count: number; resetsAt: number };
+  attempts: { key: string; count: number; expiresAt: number };
+  /** Made once, and shared by every instance. */
+  secrets: { name: string; value: string };
+  /** A row is written after its files and deleted before them. */
   media: {
-    storagePath: string;
-    /** Made by the phone, so unique only within one owner. */
     id: string;
     ownerId: string;
-    /** Null until claimed, and again once released. */
-    claim: "record" | "avatar" | null;
+    storagePath: string;
+    /** The file's name in the store. */
+    fileKey: string;
     observationId: string | null;
+    isAvatar: Generated<0 | 1>;
     kind: MediaKind;
-    contentType: string;
+    mimeType: string;
     bytes: number;
     width: number | null;
     height: number | null;
     durationS: number | null;
     thumbhash: string | null;
-    createdAt: number;
+    uploadedAt: number;
   };
 };
 

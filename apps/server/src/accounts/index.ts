@@ -1,0 +1,6 @@
+export * from "./authRoutes";
+export * from "./linkRoutes";
+export * from "./profileRoutes";
+export { findSessionUserId, recogniseSessions } from "./sessions";
+export * from "./sweep";
+export { createUser, deleteUser, toPerson } from "./users";

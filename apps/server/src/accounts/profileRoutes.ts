@@ -1,0 +1,120 @@
+import {
+  accountSchema,
+  idSchema,
+  limits,
+  pageQuerySchema,
+  pageSchema,
+  profileChangesSchema,
+  textSchema,
+  userSchema,
+  type Account,
+} from "@deulpan/domain";
+import { hash } from "@node-rs/argon2";
+import type { Db } from "../db";
+import {
+  bearerToken,
+  callerId,
+  idParams,
+  Refusal,
+  signedIn,
+  type Api,
+} from "../http";
+import { claimAvatar, type MediaLibrary } from "../media";
+import { searchUsers } from "./searchUsers";
+import { endOtherSessions } from "./sessions";
+import { findUser, nameColumns, toAccount, toUser } from "./users";
+
+const searchSchema = pageQuerySchema.extend({
+  q: textSchema({ max: limits.displayName.max }, "displayNameLength").default(
+    "",
+  ),
+  cursor: idSchema.optional(),
+});
+
+export function profileRoutes(
+  app: Api,
+  { db, media }: { db: Db; media: MediaLibrary },
+): void {
+  async function readAccount(id: string): Promise<Account> {
+    const user = await findUser(db, "id", id);
+    if (!user) throw new Refusal("unauthenticated");
+    return toAccount(user);
+  }
+
+  app.get(
+    "/me",
+    {
+      onRequest: signedIn,
+      schema: {
+        summary: "The caller's account",
+        response: { 200: accountSchema },
+      },
+    },
+    (request) => readAccount(callerId(request)),
+  );
+
+  app.patch(
+    "/me",
+    {
+      onRequest: signedIn,
+      schema: {
+        summary: "Change name, avatar or password",
+        description: "A new password ends the account's other sessions.",
+        body: profileChangesSchema,
+        response: { 200: accountSchema },
+      },
+    },
+    async (request) => {
+      const id = callerId(request);
+      const { displayName, password, avatar } = request.body;
+      const passwordHash = password && (await hash(password));
+
+      const released = await db.transaction().execute(async (trx) => {
+        const user = trx.updateTable("users").where("id", "=", id);
+        // Always written, since the user's row is the lock for all that they own.
+        await user
+          .set((eb) => ({
+            passwordHash: passwordHash ?? eb.ref("passwordHash"),
+            ...(displayName && nameColumns(displayName)),
+          }))
+          .execute();
+        if (password) await endOtherSessions(trx, id, bearerToken(request)!);
+        if (avatar === undefined) return [];
+
+        const claim = await claimAvatar(trx, id, avatar?.storagePath ?? null);
+        await user.set({ avatarMediaId: claim.mediaId }).execute();
+        return claim.released;
+      });
+      await media.removeFiles(released);
+      return readAccount(id);
+    },
+  );
+
+  app.get(
+    "/users",
+    {
+      schema: {
+        summary: "Find observers by name",
+        querystring: searchSchema,
+        response: { 200: pageSchema(userSchema) },
+      },
+    },
+    (request) => searchUsers(db, request.query),
+  );
+
+  app.get(
+    "/users/:id",
+    {
+      schema: {
+        summary: "An observer; others see only the count of public records",
+        params: idParams,
+        response: { 200: userSchema },
+      },
+    },
+    async (request) => {
+      const user = await findUser(db, "id", request.params.id);
+      if (!user) throw new Refusal("not_found");
+      return user.id === request.viewerId ? toAccount(user) : toUser(user);
+    },
+  );
+}

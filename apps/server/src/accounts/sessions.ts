@@ -1,0 +1,68 @@
+import type { Session } from "@deulpan/domain";
+import type { Db, UserRow } from "../db";
+import { bearerToken, Refusal, type Api } from "../http";
+import { digest, newToken } from "./tokens";
+import { toAccount } from "./users";
+
+const SESSION_MS = 365 * 86_400_000;
+
+export async function startSession(db: Db, user: UserRow): Promise<Session> {
+  const token = newToken();
+  await db
+    .insertInto("sessions")
+    .values({
+      tokenHash: digest(token),
+      userId: user.id,
+      expiresAt: Date.now() + SESSION_MS,
+    })
+    .execute();
+  return { token, user: toAccount(user) };
+}
+
+export async function findSessionUserId(
+  db: Db,
+  token: string,
+): Promise<string | null> {
+  const session = await db
+    .selectFrom("sessions")
+    .select("userId")
+    .where("tokenHash", "=", digest(token))
+    .where("expiresAt", ">", Date.now())
+    .executeTakeFirst();
+  return session?.userId ?? null;
+}
+
+export async function endSession(db: Db, token: string): Promise<void> {
+  await db
+    .deleteFrom("sessions")
+    .where("tokenHash", "=", digest(token))
+    .execute();
+}
+
+export async function endOtherSessions(
+  db: Db,
+  userId: string,
+  token: string,
+): Promise<void> {
+  await db
+    .deleteFrom("sessions")
+    .where("userId", "=", userId)
+    .where("tokenHash", "!=", digest(token))
+    .execute();
+}
+
+/**
+ * A dead token is refused rather than taken for a guest's request: an owner
+ * would be told that their private record does not exist.
+ */
+export function recogniseSessions(app: Api, { db }: { db: Db }): void {
+  app.decorateRequest("viewerId", null);
+  app.addHook("onRequest", async (request) => {
+    const token = bearerToken(request);
+    if (!token) return;
+    request.viewerId = await findSessionUserId(db, token);
+    if (!request.viewerId && !request.routeOptions.config.ignoresSession) {
+      throw new Refusal("unauthenticated");
+    }
+  });
+}

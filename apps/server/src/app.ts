@@ -1,0 +1,87 @@
+import { limits } from "@deulpan/domain";
+import compress from "@fastify/compress";
+import cors from "@fastify/cors";
+import helmet from "@fastify/helmet";
+import Fastify, { LogController, type FastifyBaseLogger } from "fastify";
+import {
+  validatorCompiler,
+  type ZodTypeProvider,
+} from "fastify-type-provider-zod";
+import { recogniseSessions } from "./accounts";
+import { Refusal, type Api } from "./http";
+import { serveBrowserBuild } from "./http/browserBuild";
+import { answerFailure } from "./http/failures";
+import { logAnswer } from "./http/logging";
+import { publishOpenApi } from "./http/openApi";
+import { limitWrites } from "./http/writeLimit";
+import { browserBuildDir, version } from "./installation";
+import { addRoutes } from "./routes";
+import type { Services } from "./services";
+
+// A slow upload may take as long as it needs; only a silent connection is dropped.
+const SILENCE_MS = 120_000;
+
+export async function buildApp(services: Services): Promise<Api> {
+  const app: Api = Fastify({
+    loggerInstance: services.log as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: services.config.trustedProxies,
+    bodyLimit: limits.jsonBytes,
+    connectionTimeout: SILENCE_MS,
+    // While closing, a request that is already on its way is answered as usual.
+    return503OnClosing: false,
+    frameworkErrors: (_error, request, reply) =>
+      answerFailure(new Refusal("not_found"), request, reply),
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
+  app.setErrorHandler(answerFailure);
+  app.setNotFoundHandler(() => {
+    throw new Refusal("not_found");
+  });
+  app.addHook("onResponse", logAnswer);
+  acceptJson(app);
+
+  await app.register(cors, {
+    methods: ["GET", "POST", "PATCH", "DELETE"],
+    exposedHeaders: ["ETag", "Retry-After"],
+    maxAge: 86_400,
+    strictPreflight: false,
+  });
+  // Pages ask for these headers themselves. Nothing here forces HTTPS: that is the proxy's job.
+  await app.register(helmet, {
+    global: false,
+    strictTransportSecurity: false,
+    contentSecurityPolicy: {
+      directives: {
+        "img-src": ["'self'", "blob:", "data:"],
+        "media-src": ["'self'", "blob:", "data:"],
+        "connect-src": ["'self'", "blob:", "data:", "ws:", "wss:"],
+        "upgrade-insecure-requests": null,
+      },
+    },
+  });
+  await app.register(compress, {
+    encodings: ["br", "gzip"],
+    globalDecompression: false,
+  });
+  recogniseSessions(app, services);
+  await limitWrites(app);
+  await publishOpenApi(app, version);
+  await serveBrowserBuild(app, browserBuildDir);
+  await addRoutes(app, services);
+  return app;
+}
+
+// Many clients label every request as JSON, also one that has no body.
+function acceptJson(app: Api): void {
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>(
+    "application/json",
+    { parseAs: "string" },
+    (request, body, done) =>
+      body ? parseJson(request, body, done) : done(null, undefined),
+  );
+}

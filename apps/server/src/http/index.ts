@@ -1,0 +1,4 @@
+export * from "./api";
+export * from "./caller";
+export * from "./htmlPage";
+export * from "./refusal";

@@ -1,0 +1,92 @@
+import { randomUUID } from "node:crypto";
+import { createWriteStream } from "node:fs";
+import { mkdtemp, rm, stat } from "node:fs/promises";
+import path from "node:path";
+import { pipeline } from "node:stream/promises";
+import type { Db, MediaRow } from "../db";
+import { Refusal } from "../http";
+import { newFileKey, thumbnailName } from "./fileNames";
+import type { Prepared } from "./prepared";
+import { prepareUpload } from "./prepareUpload";
+import { removeFiles, type Shelf } from "./shelf";
+
+export type Upload = {
+  ownerId: string;
+  id?: string;
+  content: AsyncIterable<Uint8Array>;
+};
+export type Added = { row: MediaRow; created: boolean };
+
+/** A repeat counts as a fresh upload, so that the sweep does not take it straight after. */
+async function findRepeat(
+  db: Db,
+  ownerId: string,
+  id: string,
+): Promise<Added | undefined> {
+  const row = await db
+    .updateTable("media")
+    .set({ uploadedAt: Date.now() })
+    .where("id", "=", id)
+    .where("ownerId", "=", ownerId)
+    .returningAll()
+    .executeTakeFirst();
+  return row && { row, created: false };
+}
+
+/** Files first, then the row: a kill in between leaves only files that nothing points to. */
+async function keep(
+  shelf: Shelf,
+  ownerId: string,
+  id: string,
+  prepared: Prepared,
+): Promise<Added> {
+  const { db, store } = shelf;
+  const fileKey = newFileKey(shelf.folder, prepared.extension);
+  const bytes = (await stat(prepared.path)).size;
+  await Promise.all([
+    store.put(fileKey, prepared.path),
+    ...prepared.thumbnailPaths.map(([size, localPath]) =>
+      store.put(thumbnailName(fileKey, size), localPath),
+    ),
+  ]);
+
+  const row = await db
+    .insertInto("media")
+    .values({
+      ...prepared.facts,
+      id,
+      ownerId,
+      storagePath: `${id}.${prepared.extension}`,
+      fileKey,
+      bytes,
+      uploadedAt: Date.now(),
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (row) return { row, created: true };
+
+  await removeFiles(shelf, [fileKey]);
+  const rival = await findRepeat(db, ownerId, id);
+  if (!rival) throw new Refusal("id_taken");
+  return rival;
+}
+
+export async function addMedia(
+  shelf: Shelf,
+  { ownerId, id = randomUUID(), content }: Upload,
+): Promise<Added> {
+  const workDir = await mkdtemp(shelf.incomingDir + path.sep);
+  try {
+    const localPath = path.join(workDir, "upload");
+    const file = createWriteStream(localPath);
+    await pipeline(content, file);
+
+    const repeat = await findRepeat(shelf.db, ownerId, id);
+    if (repeat) return repeat;
+    const received = { path: localPath, bytes: file.bytesWritten };
+    return await keep(shelf, ownerId, id, await prepareUpload(received));
+  } finally {
+    await rm(workDir, { recursive: true, force: true });
+  }
+}

@@ -1,0 +1,4 @@
+export * from "./claims";
+export * from "./library";
+export * from "./routes";
+export { avatarUrlOf, type MediaViewRow } from "./view";

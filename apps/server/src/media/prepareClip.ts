@@ -1,0 +1,149 @@
+import { open, type FileHandle } from "node:fs/promises";
+import {
+  Conversion,
+  FilePathSource,
+  Input,
+  MovOutputFormat,
+  MP3,
+  Mp3OutputFormat,
+  MP4,
+  Mp4OutputFormat,
+  Output,
+  QTFF,
+  StreamTarget,
+  WAVE,
+  WavOutputFormat,
+  WEBM,
+  WebMOutputFormat,
+  type InputFormat,
+  type OutputFormat,
+  type StreamTargetChunk,
+} from "mediabunny";
+import pLimit from "p-limit";
+import { Refusal } from "../http";
+import {
+  blameFile,
+  enforceLimits,
+  type Prepared,
+  type Received,
+} from "./prepared";
+
+// An index at the front of an MP4 would mean holding the whole clip in memory.
+const outputFormats = new Map<InputFormat, OutputFormat>([
+  [MP4, new Mp4OutputFormat({ fastStart: false })],
+  [QTFF, new MovOutputFormat({ fastStart: false })],
+  [WEBM, new WebMOutputFormat()],
+  [MP3, new Mp3OutputFormat()],
+  [WAVE, new WavOutputFormat()],
+]);
+
+const CUT_SHORT_S = 0.5;
+const inTurn = pLimit(2);
+
+async function withClip<Result>(
+  path: string,
+  use: (input: Input) => Promise<Result>,
+): Promise<Result> {
+  const source = new FilePathSource(path);
+  const input = new Input({ source, formats: [...outputFormats.keys()] });
+  try {
+    return await use(input);
+  } finally {
+    input.dispose();
+  }
+}
+
+// From the packets, since a browser's recording states no duration.
+async function measureSeconds(input: Input): Promise<number> {
+  const start = Math.max(0, await input.getFirstTimestamp());
+  return (await input.computeDuration()) - start;
+}
+
+// The library's own file target would overlook the short write of a full disk.
+function fileTarget(file: FileHandle): StreamTarget {
+  const sink = new WritableStream<StreamTargetChunk>({
+    async write({ data, position }) {
+      for (let at = 0; at < data.length;) {
+        const done = await file.write(
+          data,
+          at,
+          data.length - at,
+          position + at,
+        );
+        at += done.bytesWritten;
+      }
+    },
+  });
+  return new StreamTarget(sink, { chunked: true, chunkSize: 2 ** 20 });
+}
+
+/** Copies picture and sound, as they are, into a new container that has no tags. */
+async function repack(
+  input: Input,
+  format: OutputFormat,
+  path: string,
+): Promise<void> {
+  const file = await open(path, "w");
+  try {
+    const conversion = await Conversion.init({
+      input,
+      output: new Output({ format, target: fileTarget(file) }),
+      tags: {},
+      copy: { mode: "forced", shiftTolerance: Infinity },
+      showWarnings: false,
+    });
+    // A spare track may go, such as an iPhone's spatial sound beside its stereo.
+    const kept = conversion.utilizedTracks.map((track) => track.type);
+    const lost = conversion.discardedTracks.find(
+      ({ track }) => track.type !== "subtitle" && !kept.includes(track.type),
+    );
+    if (lost) {
+      throw new Refusal("unsupported_media", {
+        message: `This clip's ${lost.track.type} codec is not supported`,
+      });
+    }
+    await conversion.execute();
+  } finally {
+    await file.close();
+  }
+}
+
+async function strip(input: Input, received: Received): Promise<Prepared> {
+  const video = await input.getPrimaryVideoTrack();
+  const kind = video ? "video" : "audio";
+  const seconds = await measureSeconds(input);
+  enforceLimits({ kind, bytes: received.bytes, durationS: seconds });
+
+  const format = outputFormats.get(await input.getFormat())!;
+  const path = `${received.path}.clean`;
+  await repack(input, format, path);
+  const copiedSeconds = await withClip(path, measureSeconds);
+  const statedSeconds = (await input.getDurationFromMetadata()) ?? 0;
+  if (
+    copiedSeconds <= 0 ||
+    copiedSeconds < Math.max(seconds, statedSeconds) - CUT_SHORT_S
+  ) {
+    throw new Refusal("file_damaged");
+  }
+
+  const mimeType = format.mimeType.replace(/^\w+/, kind);
+  return {
+    path,
+    thumbnailPaths: [],
+    extension: mimeType === "audio/mp4" ? "m4a" : format.fileExtension.slice(1),
+    facts: {
+      kind,
+      mimeType,
+      width: (await video?.getDisplayWidth()) ?? null,
+      height: (await video?.getDisplayHeight()) ?? null,
+      durationS: Math.round(seconds * 100) / 100,
+      thumbhash: null,
+    },
+  };
+}
+
+export function prepareClip(received: Received): Promise<Prepared> {
+  return inTurn(() =>
+    withClip(received.path, (input) => strip(input, received)),
+  ).catch(blameFile);
+}

@@ -1,0 +1,29 @@
+import type { Logger } from "pino";
+import type { Db } from "../db";
+import { fileNamesOf } from "./fileNames";
+import type { FileStore } from "./fileStore";
+
+/** Where media are kept: rows in the database, files in the store. */
+export type Shelf = {
+  db: Db;
+  store: FileStore;
+  /** This database's own folder in the store. The sweep never looks outside it, so a server started on the wrong database deletes nothing. */
+  folder: string;
+  /** Uploads under way, on the local disk. */
+  incomingDir: string;
+  log: Logger;
+};
+
+/** Never fails: whatever is left has no row, so it is not served and the sweep takes it. */
+export async function removeFiles(
+  { store, log }: Shelf,
+  fileKeys: string[],
+): Promise<void> {
+  try {
+    for (const fileKey of fileKeys) {
+      await Promise.all(fileNamesOf(fileKey).map((name) => store.remove(name)));
+    }
+  } catch (err) {
+    log.warn({ err }, "Files were left for the sweep");
+  }
+}

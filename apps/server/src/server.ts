@@ -1,0 +1,62 @@
+import { sweepExpired } from "./accounts";
+import { buildApp } from "./app";
+import type { Config } from "./config";
+import { openServices, type Services } from "./services";
+
+const FIRST_SWEEP_MS = 10 * 60_000;
+const SWEEP_EVERY_MS = 24 * 3_600_000;
+const IDLE_CHECK_MS = 100;
+
+export type Server = {
+  url: string;
+  services: Services;
+  /** Stops listening, and resolves once the requests in flight are answered. */
+  close(): Promise<void>;
+};
+
+function scheduleSweeps({ db, media, log }: Services): () => void {
+  let timer = setTimeout(sweep, FIRST_SWEEP_MS);
+  async function sweep(): Promise<void> {
+    timer = setTimeout(sweep, SWEEP_EVERY_MS);
+    try {
+      await media.sweep(Date.now());
+      await sweepExpired(db, Date.now());
+    } catch (err) {
+      log.error({ err }, "The sweep stopped early");
+    }
+  }
+  return () => clearTimeout(timer);
+}
+
+export async function startServer(config: Config): Promise<Server> {
+  const services = await openServices(config);
+  const app = await buildApp(services);
+  await app.ready();
+
+  const { host, port } = config;
+  const url = await app.listen({ host, port }).catch(async (cause) => {
+    await services.close();
+    const setting = ["EADDRINUSE", "EACCES"].includes(cause.code)
+      ? "PORT"
+      : "HOST";
+    throw new Error(`${setting} cannot be used: ${cause.message}`, { cause });
+  });
+  config.publicUrl ||= url;
+  const stopSweeps = scheduleSweeps(services);
+
+  return {
+    url,
+    services,
+    async close() {
+      stopSweeps();
+      // A connection that was busy when closing began would otherwise be kept alive.
+      const idleCheck = setInterval(
+        () => app.server.closeIdleConnections(),
+        IDLE_CHECK_MS,
+      );
+      await app.close();
+      clearInterval(idleCheck);
+      await services.close();
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import { mkdir } from "node:fs/promises";
+import { pino } from "pino";
+import type { Config } from "./config";
+import { openDatabase } from "./db";
+import { logSerializers } from "./http/logging";
+import { openMail } from "./mail";
+import { openMediaLibrary } from "./media";
+import { chooseWeatherProvider } from "./weather";
+
+function blame(setting: string) {
+  return (cause: NodeJS.ErrnoException): never => {
+    const reason = cause.message || cause.code;
+    throw new Error(`${setting} cannot be used: ${reason}`, { cause });
+  };
+}
+
+/** Everything that routes and commands share. Each of them names only the part that it uses. */
+export async function openServices(config: Config) {
+  const log = pino({
+    level: config.logLevel,
+    serializers: logSerializers,
+    base: null,
+  });
+  await mkdir(config.dataDir, { recursive: true }).catch(blame("DATA_DIR"));
+  const db = await openDatabase(config).catch(
+    blame(config.databaseUrl ? "DATABASE_URL" : "DATA_DIR"),
+  );
+  const media = await openMediaLibrary(db, config, log);
+
+  return {
+    config,
+    log,
+    db,
+    media,
+    sendMail: openMail(config, log),
+    weather: chooseWeatherProvider(config),
+
+    async close(): Promise<void> {
+      media.store.close();
+      await db.destroy();
+    },
+  };
+}
+
+export type Services = Awaited<ReturnType<typeof openServices>>;

@@ -1,0 +1,96 @@
+import { limits } from "@deulpan/domain";
+import { useServer } from "./harness";
+
+const server = useServer();
+
+test("health answers once the server is ready", async () => {
+  expect(await server.guest.get("/health")).toMatchObject({ status: 200 });
+});
+
+test("an invalid body gets 422 with an English message for each field", async () => {
+  const { status, body } = await server.guest.post("/auth/signup", {
+    email: "nobody",
+    password: "short",
+    displayName: "x",
+  });
+  expect(status).toBe(422);
+  expect(body.error).toEqual({
+    code: "invalid",
+    message: "Some fields are not valid",
+    fields: {
+      email: "Enter a valid e-mail address",
+      password: "A password takes 8 to 200 characters",
+      displayName: "A name takes 2 to 30 characters",
+    },
+  });
+});
+
+test.each([
+  ["broken JSON", "application/json", "{", 422, "invalid"],
+  ["no body", "application/json", "", 422, "invalid"],
+  [
+    "a form",
+    "application/x-www-form-urlencoded",
+    "a=1",
+    415,
+    "unsupported_media",
+  ],
+  [
+    "too much",
+    "application/json",
+    " ".repeat(limits.jsonBytes + 1),
+    413,
+    "body_too_large",
+  ],
+])(
+  "%s is refused in the one error shape",
+  async (_name, type, body, status, code) => {
+    const response = await fetch(`${server.url}/auth/login`, {
+      method: "POST",
+      headers: { "Content-Type": type },
+      body,
+    });
+    expect(response.status).toBe(status);
+    expect((await response.json()).error.code).toBe(code);
+  },
+);
+
+test.each(["/nowhere", "/users/not-an-id", "/users/%ff", "/app/_expo/gone.js"])(
+  "%s is not found",
+  async (path) => {
+    expect(await server.guest.get(path)).toMatchObject({
+      status: 404,
+      body: { error: { code: "not_found" } },
+    });
+  },
+);
+
+test("the root leads to the browser build", async () => {
+  expect((await server.guest.get("/")).headers.location).toBe("/app/");
+});
+
+test("a page on another origin may edit and delete", async () => {
+  const { headers } = await server.guest.call("OPTIONS", "/me", undefined, {
+    Origin: "http://localhost:8081",
+    "Access-Control-Request-Method": "PATCH",
+  });
+  expect(headers["access-control-allow-methods"]).toMatch(/PATCH, DELETE/);
+});
+
+test("the OpenAPI document is compressed and says which calls need a session", async () => {
+  const { body, headers } = await server.guest.get("/openapi.json");
+  expect(headers["content-encoding"]).toBe("gzip");
+  expect(body.paths["/me"].get.security).toEqual([{ session: [] }]);
+  expect(body.paths["/weather"].get.security).toContainEqual({});
+  expect(Object.keys(body.paths["/auth/signup"].post.responses)).toEqual([
+    "201",
+    "default",
+  ]);
+});
+
+test("a signed-in user can upload a photo and read it back", async () => {
+  const { url } = await (await server.signUp()).photo();
+  expect((await server.guest.get(url)).headers["content-type"]).toBe(
+    "image/jpeg",
+  );
+});
