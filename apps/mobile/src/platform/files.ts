@@ -36,16 +36,7 @@ async function writeWhole(
 export const files: Files = {
   size: (name) => sizeAt(folderUri("media") + name),
 
-  async list() {
-    const folder = await readyFolder("media");
-    const names = await FileSystem.readDirectoryAsync(folder);
-    return Promise.all(
-      names.map(async (name) => ({
-        name,
-        bytes: (await sizeAt(folder + name)) ?? 0,
-      })),
-    );
-  },
+  list: async () => FileSystem.readDirectoryAsync(await readyFolder("media")),
 
   remove: (name) =>
     FileSystem.deleteAsync(folderUri("media") + name, { idempotent: true }),

@@ -1,4 +1,4 @@
-import { createStore, del, entries, get, set } from "idb-keyval";
+import { createStore, del, get, keys, set } from "idb-keyval";
 import type { Files } from "./types";
 
 const media = createStore("deulpan-media", "media");
@@ -14,10 +14,7 @@ async function copyIn(url: string, name: string): Promise<void> {
 export const files: Files = {
   size: async (name) => (await get<Blob>(name, media))?.size ?? null,
 
-  async list() {
-    const stored = await entries<string, Blob>(media);
-    return stored.map(([name, blob]) => ({ name, bytes: blob.size }));
-  },
+  list: () => keys<string>(media),
 
   remove: (name) => del(name, media),
 

@@ -1,0 +1,3 @@
+export * from "./clipTime";
+export * from "./SoundPlayer";
+export * from "./VideoPlayer";

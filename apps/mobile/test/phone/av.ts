@@ -1,0 +1,131 @@
+import { useEffect, useImperativeHandle, useState } from "react";
+import { Platform } from "react-native";
+import { cacheDirectory, disk } from "./fileSystem";
+
+export const ResizeMode = { CONTAIN: "contain" };
+
+const players = new Set<ReturnType<typeof createPlayer>>();
+
+export const speaker = {
+  /** Clips fail to load, as when the network is gone. */
+  failing: false,
+  playing: () =>
+    [...players].filter((player) => player.playing).map(({ uri }) => uri),
+  /** Moves whatever is playing to that second, or to its end. */
+  advance(to: number | "end") {
+    for (const player of players) {
+      if (!player.playing) continue;
+      player.playing = to !== "end";
+      const positionMillis = to === "end" ? 0 : to * 1000;
+      player.onStatus?.({
+        isLoaded: true,
+        positionMillis,
+        didJustFinish: to === "end",
+      });
+    }
+  },
+  reset() {
+    players.clear();
+    speaker.failing = false;
+  },
+};
+
+function createPlayer() {
+  const player = {
+    uri: null as string | null,
+    playing: false,
+    onStatus: null,
+    setOnPlaybackStatusUpdate: (onStatus) => void (player.onStatus = onStatus),
+    async loadAsync({ uri }: { uri: string }, { shouldPlay = false } = {}) {
+      if (speaker.failing) throw new Error("The clip could not be loaded");
+      players.add(Object.assign(player, { uri, playing: shouldPlay }));
+    },
+    getStatusAsync: async () => ({ isLoaded: players.has(player) }),
+    async setStatusAsync({ shouldPlay }: { shouldPlay: boolean }) {
+      if (!players.has(player))
+        throw new Error(
+          "Cannot complete operation because sound is not loaded.",
+        );
+      player.playing = shouldPlay;
+    },
+    unloadAsync: async () => void players.delete(player),
+  };
+  return player;
+}
+
+export function Video({ ref, source: { uri }, onPlaybackStatusUpdate }) {
+  const [player] = useState(createPlayer);
+  player.onStatus = onPlaybackStatusUpdate;
+  useImperativeHandle(ref, () => player);
+  useEffect(() => {
+    player
+      .loadAsync({ uri })
+      .catch((error) =>
+        player.onStatus({ isLoaded: false, error: error.message }),
+      );
+    return () => void player.unloadAsync();
+  }, [player, uri]);
+  return null;
+}
+
+export const microphone = {
+  granted: true,
+  /** What a recording's file will hold. */
+  bytes: Uint8Array.of(1, 2, 3),
+  recordingAllowedIOS: false,
+  onStatus: null as ((status: object) => void) | null,
+  seconds: 0,
+  advance(seconds: number) {
+    microphone.seconds = seconds;
+    microphone.onStatus?.({
+      isRecording: true,
+      durationMillis: seconds * 1000,
+      metering: -30,
+    });
+  },
+  reset: () =>
+    void Object.assign(microphone, {
+      granted: true,
+      recordingAllowedIOS: false,
+      onStatus: null,
+      seconds: 0,
+    }),
+};
+
+async function createRecording(
+  _options: unknown,
+  onStatus: (status: object) => void,
+) {
+  if (Platform.OS === "ios" && !microphone.recordingAllowedIOS)
+    throw new Error("Recording not allowed on iOS.");
+  if (microphone.onStatus)
+    throw new Error(
+      "Only one Recording object can be prepared at a given time.",
+    );
+  microphone.onStatus = onStatus;
+  const uri = `${cacheDirectory}Audio/recording.m4a`;
+  const recording = {
+    getURI: () => uri,
+    async stopAndUnloadAsync() {
+      microphone.onStatus = null;
+      disk.write(uri, microphone.bytes);
+      onStatus({
+        isRecording: false,
+        durationMillis: Platform.OS === "ios" ? microphone.seconds * 1000 : 0,
+      });
+    },
+  };
+  return { recording };
+}
+
+export const Audio = {
+  Sound: createPlayer,
+  Recording: { createAsync: createRecording },
+  RecordingOptionsPresets: { HIGH_QUALITY: {} },
+  requestPermissionsAsync: async () => ({ granted: microphone.granted }),
+  async setAudioModeAsync({
+    allowsRecordingIOS = microphone.recordingAllowedIOS,
+  }) {
+    microphone.recordingAllowedIOS = allowsRecordingIOS;
+  },
+};

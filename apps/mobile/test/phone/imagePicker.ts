@@ -1,0 +1,105 @@
+import { randomUUID } from "node:crypto";
+import { Platform } from "react-native";
+import { cacheDirectory, disk } from "./fileSystem";
+import { library } from "./mediaLibrary";
+
+export const UIImagePickerPreferredAssetRepresentationMode = {
+  Current: "current",
+};
+export const VideoExportPreset = { H264_1920x1080: 7 };
+
+export type Shot = {
+  name: string;
+  mimeType: string;
+  bytes: Uint8Array;
+  width?: number;
+  height?: number;
+  durationMs?: number;
+  /** For a photo with a place: what Android's picker hands over, and what its library knows. */
+  redacted?: {
+    bytes: Uint8Array;
+    creationTime: number;
+    location: { latitude: number; longitude: number };
+  };
+};
+
+export const picker = {
+  cameraGranted: true,
+  /** What the observer shoots or picks next. Nothing means that they cancel. */
+  next: [] as Shot[],
+  /** What Android kept when it killed the app behind the camera. */
+  pending: [] as Shot[],
+  reset: () =>
+    void Object.assign(picker, { cameraGranted: true, next: [], pending: [] }),
+};
+
+function toAsset(shot: Shot, from: "camera" | "gallery") {
+  const { name, mimeType, width = 0, height = 0, durationMs = null } = shot;
+  const extension = name.split(".").pop();
+  const type = mimeType.split("/")[0];
+  const asset = {
+    type,
+    mimeType,
+    width,
+    height,
+    duration: durationMs,
+    exif: null,
+  };
+  const copy = (bytes: Uint8Array) =>
+    disk.write(
+      `${cacheDirectory}ImagePicker/${randomUUID()}.${extension}`,
+      bytes,
+    );
+
+  if (Platform.OS === "ios")
+    return {
+      ...asset,
+      uri: copy(shot.bytes),
+      assetId: null,
+      fileName: from === "gallery" ? name : null,
+    };
+  if (type !== "image" && type !== "video")
+    return {
+      type: null,
+      uri: "content://media/picker/0/1",
+      width: 0,
+      height: 0,
+    };
+  if (from === "camera" || !shot.redacted)
+    return { ...asset, uri: copy(shot.bytes), assetId: null, fileName: name };
+
+  const { bytes, ...known } = shot.redacted;
+  const id = String(1000000034 + library.originals.length);
+  library.originals.push({ id, filename: name, ...known });
+  return {
+    ...asset,
+    uri: copy(bytes),
+    assetId: null,
+    fileName: `${id}.${extension}`,
+  };
+}
+
+function answer(shots: Shot[], from: "camera" | "gallery") {
+  return shots.length > 0
+    ? { canceled: false, assets: shots.map((shot) => toAsset(shot, from)) }
+    : { canceled: true, assets: null };
+}
+
+export async function requestCameraPermissionsAsync() {
+  return { granted: picker.cameraGranted };
+}
+
+export async function launchCameraAsync() {
+  return answer(picker.next.splice(0), "camera");
+}
+
+export async function launchImageLibraryAsync() {
+  return answer(picker.next.splice(0), "gallery");
+}
+
+export async function getPendingResultAsync() {
+  const shots = picker.pending.splice(0);
+  return Platform.OS === "android" && shots.length > 0
+    ? answer(shots, "camera")
+    : null;
+}

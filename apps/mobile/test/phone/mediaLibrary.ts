@@ -1,0 +1,31 @@
+type Original = {
+  id: string;
+  filename: string;
+  creationTime: number;
+  location: { latitude: number; longitude: number } | null;
+};
+
+export const library = {
+  granted: true,
+  prompts: 0,
+  originals: [] as Original[],
+  reset: () =>
+    void Object.assign(library, { granted: true, prompts: 0, originals: [] }),
+};
+
+export async function requestPermissionsAsync() {
+  library.prompts += 1;
+  return { granted: library.granted };
+}
+
+export async function getAssetsAsync({ createdAfter, createdBefore }) {
+  const found = library.originals.filter(
+    ({ creationTime }) =>
+      creationTime > createdAfter && creationTime < createdBefore,
+  );
+  return { assets: found.map(({ id, filename }) => ({ id, filename })) };
+}
+
+export async function getAssetInfoAsync(id: string) {
+  return library.originals.find((original) => original.id === id);
+}

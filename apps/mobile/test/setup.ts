@@ -1,0 +1,29 @@
+import "react-native-gesture-handler/jestSetup";
+import { resetPhone } from "./phone";
+import { installFetch } from "./phone/internet";
+
+// The preset has its own, empty mock of this.
+jest.unmock("expo-file-system");
+jest.mock("react-native-avoid-softinput", () =>
+  require("react-native-avoid-softinput/jest/mock"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("expo-localization", () => ({
+  getLocales: jest.fn(() => [{ languageCode: "en" }]),
+}));
+// The real one loads its font after the first render, outside any act().
+jest.mock("@expo/vector-icons/Ionicons", () => () => null);
+
+// Without a maps key nothing mounts these, but importing them needs native code.
+jest.mock("react-native-maps", () => ({}));
+jest.mock("react-native-map-clustering", () => ({}));
+// gluestack touches React Native's deprecated SafeAreaView as it loads.
+jest.mock("react-native/Libraries/Utilities/warnOnce", () => ({
+  default: () => {},
+}));
+
+installFetch();
+beforeEach(resetPhone);
