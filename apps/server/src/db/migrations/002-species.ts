@@ -1,4 +1,5 @@
-import { key, required, type Untyped } from "./columns";
+import { sql } from "kysely";
+import { counter, key, required, type Untyped } from "./columns";
 
 export async function createSpecies(db: Untyped): Promise<void> {
   await db.schema
@@ -11,10 +12,14 @@ export async function createSpecies(db: Untyped): Promise<void> {
     .addColumn("protectionGrade", "text")
     .addColumn("hierarchy", "text", required)
     .addColumn("externalTsn", "bigint")
+    .addColumn("isImported", "integer", counter)
     .execute();
 
   await db.schema
     .createTable("speciesList")
     .addColumn("version", "text", key)
+    .addColumn("starterVersion", "text", required)
+    .addColumn("pack", "text", required)
     .execute();
+  await sql`insert into "speciesList" values ('', '', '')`.execute(db);
 }

@@ -1,5 +1,5 @@
 import type { ProtectionGrade, TaxonGroup } from "@deulpan/domain";
-import type { Selectable } from "kysely";
+import type { Generated, Selectable } from "kysely";
 
 export type SpeciesTables = {
   species: {
@@ -12,9 +12,17 @@ export type SpeciesTables = {
     /** JSON. */
     hierarchy: string;
     externalTsn: number | null;
+    /** Set by an import. The starter list never renames such a row. */
+    isImported: Generated<0 | 1>;
   };
-  /** One row, replaced whenever the list changes. */
-  speciesList: { version: string };
+  /** One row, rewritten with every change to the list. */
+  speciesList: {
+    /** A digest of the pack. */
+    version: string;
+    /** A digest of the starter list that was last applied. */
+    starterVersion: string;
+    pack: string;
+  };
 };
 
 export type SpeciesRow = Selectable<SpeciesTables["species"]>;

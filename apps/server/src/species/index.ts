@@ -1,0 +1,1 @@
+export { seedSpecies } from "./store";
