@@ -5,4 +5,5 @@ export const CACHE_PREFIX = "cache/";
 export const storageKeys = {
   settings: "settings/v1",
   account: "account/v1",
+  seenRecords: `${CACHE_PREFIX}records/v1`,
 } as const;

@@ -4,6 +4,7 @@ import { network } from "../platform/network";
 import { restoreSession, restoreToken } from "./account";
 import { currentNotebook } from "./notebook";
 import { restoreSettings } from "./preferences";
+import { followRecordCaches } from "./recordCaches";
 import { serverApi } from "./serverApi";
 import { followSpeciesList } from "./speciesList";
 import { store } from "./store";
@@ -48,10 +49,12 @@ export function followDevice(): () => void {
     if (state === "active") void wake();
   });
   const unsubscribe = network.subscribe(reportConnection);
+  const stopCaches = followRecordCaches();
   const leaveSpeciesList = followSpeciesList();
   return () => {
     leaveSpeciesList();
     foreground.remove();
     unsubscribe();
+    stopCaches();
   };
 }

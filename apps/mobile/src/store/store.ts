@@ -1,6 +1,7 @@
 import { configureStore } from "@reduxjs/toolkit";
 import { exploreSlice } from "./explore";
 import { notebookReducer } from "./notebookState";
+import { seenRecordsReducer } from "./seenRecords";
 import { serverApi } from "./serverApi";
 import { sessionSlice } from "./session";
 import { settingsSlice } from "./settings";
@@ -10,6 +11,7 @@ export const store = configureStore({
   reducer: {
     explore: exploreSlice.reducer,
     notebook: notebookReducer,
+    seenRecords: seenRecordsReducer,
     server: serverApi.reducer,
     session: sessionSlice.reducer,
     settings: settingsSlice.reducer,

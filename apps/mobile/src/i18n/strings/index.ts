@@ -1,6 +1,7 @@
 export { account } from "./account";
 export { common } from "./common";
 export { player } from "./player";
+export { records } from "./records";
 export { refusals } from "./refusals";
 export { screens } from "./screens";
 export { settings } from "./settings";

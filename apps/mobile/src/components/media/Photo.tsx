@@ -1,0 +1,83 @@
+import { Image, type ImageContentFit } from "expo-image";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { useOnline } from "../../hooks";
+import { useFileUri } from "../../platform/fileUri";
+import { api } from "../../store/api";
+import {
+  photoLayers,
+  type PhotoSize,
+  type PhotoSource,
+  type ShownMedia,
+} from "./mediaSources";
+
+type PhotoProps = {
+  media: ShownMedia;
+  size: PhotoSize;
+  fit?: ImageContentFit;
+  /** Told whether the copy that the size needs could be shown. */
+  onSettled?: (shown: boolean) => void;
+};
+
+/** Fills its parent with the sharpest copy that loads, over the photo's blurred colours. */
+export function Photo({ media, size, fit = "cover", onSettled }: PhotoProps) {
+  const layers = photoLayers(media, size);
+  return (
+    <>
+      {media.thumbhash && (
+        <Image
+          placeholder={{ thumbhash: media.thumbhash }}
+          placeholderContentFit="cover"
+          recyclingKey={media.id}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {layers.map((source, index) => (
+        <Layer
+          key={index}
+          source={source}
+          recyclingKey={media.id}
+          fit={fit}
+          onSettled={index === layers.length - 1 ? onSettled : undefined}
+        />
+      ))}
+    </>
+  );
+}
+
+type LayerProps = Pick<PhotoProps, "fit" | "onSettled"> & {
+  source: PhotoSource;
+  recyclingKey: string;
+};
+
+function Layer({ source, recyclingKey, fit, onSettled }: LayerProps) {
+  const online = useOnline();
+  const fileUri = useFileUri("fileName" in source ? source.fileName : null);
+  const image =
+    "url" in source
+      ? { uri: api.absoluteUrl(source.url), cacheKey: source.cacheKey }
+      : { uri: fileUri ?? undefined };
+  // What failed is tried again when its address or the connection changes.
+  const attempt = `${image.uri} ${online}`;
+  const [failed, setFailed] = useState<string>();
+
+  if (!image.uri || failed === attempt) return null;
+  return (
+    <Image
+      testID="photo"
+      source={image}
+      contentFit={fit}
+      recyclingKey={recyclingKey}
+      cachePolicy={"url" in source ? "memory-disk" : "memory"}
+      onLoad={() => {
+        setFailed(undefined);
+        onSettled?.(true);
+      }}
+      onError={() => {
+        setFailed(attempt);
+        onSettled?.(false);
+      }}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

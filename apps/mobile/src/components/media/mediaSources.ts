@@ -1,0 +1,33 @@
+import type { Media } from "@deulpan/domain";
+import type { NotebookMedia } from "@deulpan/sync";
+
+/** Whatever can be drawn: the server's media, the notebook's, or a form's attachment. */
+export type ShownMedia = Pick<
+  Media,
+  "id" | "kind" | "width" | "height" | "durationS"
+> &
+  Partial<NotebookMedia>;
+
+/** `small` is for lines and grids, `row` for the feed, `full` for the detail page. */
+export type PhotoSize = "small" | "row" | "full";
+
+export type PhotoSource =
+  | { fileName: string }
+  // A private photo's URL is signed anew on each read, so it cannot be the cache's key.
+  | { url: string; cacheKey: string };
+
+/** What to draw, bottom first: what the phone likely holds, then the copy that the size needs. */
+export function photoLayers(media: ShownMedia, size: PhotoSize): PhotoSource[] {
+  const { id, fileName, thumbFileName } = media;
+  function remote(name: "url" | "thumbUrl" | "smallThumbUrl"): PhotoSource[] {
+    const url = media[name];
+    return url ? [{ url, cacheKey: `${id}/${name}` }] : [];
+  }
+
+  const kept = thumbFileName ? [{ fileName: thumbFileName }] : [];
+  if (size === "small" && thumbFileName) return kept;
+  if (fileName) return [{ fileName }];
+  if (size === "small") return remote("smallThumbUrl");
+  if (size === "row") return [...kept, ...remote("thumbUrl")];
+  return [...kept, ...remote("thumbUrl"), ...remote("url")];
+}

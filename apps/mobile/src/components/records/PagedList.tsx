@@ -1,0 +1,126 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from "@shopify/flash-list";
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { space } from "../../constants";
+import type { RecordPages } from "../../hooks/records/useRecordPages";
+import { Button } from "../base";
+import { FailureNotice, LoadingNotice, showToast } from "../feedback";
+import { StaleNotice } from "./StaleNotice";
+
+const SCROLLED_PT = 120;
+
+export type PagedListHandle = { scrollToTop(): void; refresh(): void };
+
+type PagedListProps<Item> = Pick<
+  FlashListProps<Item>,
+  "data" | "renderItem" | "keyExtractor" | "getItemType"
+> & {
+  pages: RecordPages;
+  header?: ReactElement;
+  /** Shown once the server has said that there is nothing. */
+  empty: ReactElement | null;
+  /** Room under the last row, for whatever floats there. */
+  bottomInset: number;
+  onRefresh?: () => void;
+  ref?: Ref<PagedListHandle>;
+};
+
+/** Rows read page by page, with every state that such a list can be in. */
+export function PagedList<Item>({
+  pages,
+  header,
+  empty,
+  bottomInset,
+  onRefresh,
+  ref,
+  ...rows
+}: PagedListProps<Item>) {
+  const { t } = useTranslation();
+  const list = useRef<FlashListRef<Item>>(null);
+  const [refreshing, setRefreshing] = useState(false);
+
+  function scrollToTop(): void {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  async function refresh(): Promise<void> {
+    onRefresh?.();
+    scrollToTop();
+    setRefreshing(true);
+    const answered = await pages.refresh();
+    setRefreshing(false);
+    if (!answered) showToast(t("common.cannotConnect"), "error");
+  }
+
+  useImperativeHandle(ref, () => ({ scrollToTop, refresh }));
+  useEffect(scrollToTop, [pages.key]);
+
+  function footer(): ReactElement | null {
+    const { records, error, moreError, hasMore } = pages;
+    if (!records?.length && error)
+      return <FailureNotice error={error} onRetry={pages.refresh} />;
+    if (moreError)
+      return <FailureNotice error={moreError} onRetry={pages.loadMore} />;
+    if (!records || hasMore) return <LoadingNotice />;
+    return records.length === 0 ? empty : null;
+  }
+
+  return (
+    <View style={styles.fill}>
+      {pages.staleSince !== null && Boolean(pages.records?.length) && (
+        <StaleNotice since={pages.staleSince} onRetry={refresh} />
+      )}
+      <View style={styles.fill}>
+        <FlashList
+          {...rows}
+          ref={list}
+          testID="record-list"
+          ListHeaderComponent={header}
+          ListFooterComponent={footer()}
+          contentContainerStyle={{ paddingBottom: bottomInset }}
+          keyboardShouldPersistTaps="handled"
+          refreshing={refreshing}
+          onRefresh={refresh}
+          onEndReached={pages.loadMore}
+          onEndReachedThreshold={2}
+          onScroll={({ nativeEvent }) =>
+            pages.setScrolled(nativeEvent.contentOffset.y > SCROLLED_PT)
+          }
+        />
+        {pages.arrivals !== null && (
+          <View style={styles.arrivals}>
+            <Button
+              icon="arrow-up-outline"
+              label={
+                pages.arrivals > 0
+                  ? t("records.arrivals", { count: pages.arrivals })
+                  : t("records.showLatest")
+              }
+              onPress={() => {
+                scrollToTop();
+                pages.showArrivals();
+              }}
+            />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  arrivals: { position: "absolute", top: space.sm, alignSelf: "center" },
+});

@@ -1,0 +1,88 @@
+import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { space } from "../../constants";
+import { useFormats, useTheme } from "../../hooks";
+import type { ShownRecord } from "../../store/ownRecords";
+import { Text } from "../base";
+import { Column, Row } from "../layout";
+import { MediaTile } from "../media";
+import { RecordLink } from "./RecordLink";
+import { RecordMarks } from "./RecordMarks";
+import { SpeciesHeadline } from "./SpeciesHeadline";
+
+const THUMBNAIL = 64;
+
+type RecordLineProps = {
+  record: ShownRecord;
+  /** Runs before the record opens: a sheet closes itself here. */
+  onOpen?: () => void;
+  /** A control at the right. */
+  action?: ReactNode;
+  /** Shown under the line. */
+  children?: ReactNode;
+};
+
+/** A record at a glance: thumbnail, name, place and date. A tap opens it. */
+export const RecordLine = memo(function RecordLine({
+  record,
+  onOpen,
+  action,
+  children,
+}: RecordLineProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const formats = useFormats();
+  const surface = { backgroundColor: colors.row, borderColor: colors.hairline };
+  return (
+    <View style={[styles.line, surface]}>
+      <Row gap="xs">
+        <RecordLink record={record} onOpen={onOpen} style={styles.link}>
+          <MediaTile
+            media={coverOf(record)}
+            size="small"
+            style={styles.thumbnail}
+          />
+          <Column fill>
+            <SpeciesHeadline record={record} />
+            <Text numberOfLines={1}>{formats.place(record)}</Text>
+            <Row gap="xs">
+              <RecordMarks record={record} />
+              <Text
+                variant="caption"
+                color="label"
+                numberOfLines={1}
+                style={styles.facts}
+              >
+                {formats.observedDate(record.observedAt)} ·{" "}
+                {t(`terms.taxonGroup.${record.taxonGroup}`)} ·{" "}
+                {t(`terms.habitat.${record.habitat}`)}
+              </Text>
+            </Row>
+          </Column>
+        </RecordLink>
+        {action}
+      </Row>
+      {children}
+    </View>
+  );
+});
+
+/** The first photo, else the first clip. */
+export function coverOf({ media }: ShownRecord) {
+  return media.find(({ kind }) => kind === "photo") ?? media[0];
+}
+
+const styles = StyleSheet.create({
+  line: { borderBottomWidth: 1 },
+  link: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  thumbnail: { width: THUMBNAIL, height: THUMBNAIL },
+  facts: { flex: 1 },
+});

@@ -1,0 +1,43 @@
+import type { RecordFilter, RecordSort } from "@deulpan/domain";
+import type { ReactElement, ReactNode } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useRecordPages } from "../../hooks/records/useRecordPages";
+import type { ShownRecord } from "../../store/ownRecords";
+import { PagedList } from "./PagedList";
+import { RecordLine } from "./RecordLine";
+
+type RecordQueryListProps = {
+  filter: RecordFilter;
+  sort?: RecordSort;
+  /** Scrolls with the rows, and stays mounted while the filter changes. */
+  header?: ReactElement;
+  empty: ReactElement;
+  /** A control at the right of each row. */
+  rowAction?: (record: ShownRecord) => ReactNode;
+  /** Runs before a record opens: a sheet closes itself here. */
+  onOpen?: () => void;
+};
+
+/** The public records that match a filter. Offline, it shows those of them that were seen before. */
+export function RecordQueryList({
+  filter,
+  sort = "observed",
+  rowAction,
+  onOpen,
+  ...rest
+}: RecordQueryListProps) {
+  const pages = useRecordPages({ filter, sort });
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <PagedList
+      {...rest}
+      pages={pages}
+      bottomInset={bottom}
+      data={pages.records}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <RecordLine record={item} onOpen={onOpen} action={rowAction?.(item)} />
+      )}
+    />
+  );
+}
