@@ -1,7 +1,7 @@
 import { mkdir } from "node:fs/promises";
 import { pino } from "pino";
 import type { Config } from "./config";
-import { openDatabase } from "./db";
+import { openDatabase, openHeavyReads } from "./db";
 import { logSerializers } from "./http/logging";
 import { openMail } from "./mail";
 import { openMediaLibrary } from "./media";
@@ -25,18 +25,21 @@ export async function openServices(config: Config) {
   const db = await openDatabase(config).catch(
     blame(config.databaseUrl ? "DATABASE_URL" : "DATA_DIR"),
   );
+  const heavyReads = openHeavyReads(db, config.dataDir);
   const media = await openMediaLibrary(db, config, log);
 
   return {
     config,
     log,
     db,
+    heavyReads,
     media,
     sendMail: openMail(config, log),
     weather: chooseWeatherProvider(config),
 
     async close(): Promise<void> {
       media.store.close();
+      await heavyReads.close();
       await db.destroy();
     },
   };

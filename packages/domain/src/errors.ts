@@ -10,6 +10,7 @@ export const errorCatalogue = {
   own_record: [403, "You cannot suggest a name on your own record"],
   not_found: [404, "Not found"],
   id_taken: [409, "This id is not available"],
+  changed_meanwhile: [409, "This record was changed meanwhile"],
   email_taken: [409, "An account with this e-mail already exists"],
   mission_not_open: [409, "This mission is not open"],
   organiser_cannot_leave: [409, "The organiser cannot leave their mission"],

@@ -65,7 +65,11 @@ export const newObservationSchema = observationFieldsSchema.extend({
 export type NewObservation = z.input<typeof newObservationSchema>;
 
 export const observationPatchSchema = observationFieldsSchema
-  .extend({ media: mediaClaimsSchema })
+  .extend({
+    media: mediaClaimsSchema,
+    /** The `updatedAt` that the sender last saw, so that a late request cannot undo a newer edit. */
+    ifUpdatedAt: z.iso.datetime(),
+  })
   .partial();
 export type ObservationPatch = z.input<typeof observationPatchSchema>;
 

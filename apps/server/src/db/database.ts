@@ -1,4 +1,9 @@
-import { PostgresAdapter, type Kysely, type Transaction } from "kysely";
+import {
+  PostgresAdapter,
+  type Kysely,
+  type QueryExecutorProvider,
+  type Transaction,
+} from "kysely";
 import type { AccountTables } from "./tables/accounts";
 import type { CommunityTables } from "./tables/community";
 import type { ObservationTables } from "./tables/observations";
@@ -18,6 +23,6 @@ export type Db = Kysely<Tables>;
 /** On SQLite, using the `Db` inside its own transaction waits for ever. */
 export type Trx = Transaction<Tables>;
 
-export function isPostgres<Schema>(db: Kysely<Schema>): boolean {
+export function isPostgres(db: QueryExecutorProvider): boolean {
   return db.getExecutor().adapter instanceof PostgresAdapter;
 }

@@ -1,4 +1,6 @@
+export * from "./batches";
 export * from "./database";
+export * from "./heavyReads";
 export * from "./open";
 export type * from "./tables/accounts";
 export type * from "./tables/community";

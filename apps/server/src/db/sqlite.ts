@@ -4,9 +4,9 @@ import { SqliteDialect, type Dialect } from "kysely";
 const KEPT_STATEMENTS = 300;
 const BUSY_TIMEOUT_MS = 10_000;
 
-export function sqliteDialect(file: string, readonly = false): Dialect {
-  const connection = new Sqlite(file, { readonly, timeout: BUSY_TIMEOUT_MS });
-  if (!readonly) connection.pragma("journal_mode = WAL");
+export function sqliteDialect(file: string): Dialect {
+  const connection = new Sqlite(file, { timeout: BUSY_TIMEOUT_MS });
+  connection.pragma("journal_mode = WAL");
   connection.pragma("synchronous = FULL");
   connection.pragma("foreign_keys = ON");
 

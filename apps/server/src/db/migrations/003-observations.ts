@@ -28,6 +28,7 @@ export async function createObservations(db: Untyped): Promise<void> {
     .addColumn("accuracyM", "double precision")
     .addColumn("regionCode", "text")
     .addColumn("obscured", "smallint", required)
+    .addColumn("publicRegionCode", "text")
     .addColumn("weatherCondition", "text")
     .addColumn("weatherTempC", "double precision")
     .addColumn("weatherSource", "text")

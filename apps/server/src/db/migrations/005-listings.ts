@@ -11,18 +11,19 @@ const facets = [
   "region",
   "day",
 ];
-const place = ["lat", "lng"];
+const tested = [...facets, "lat", "lng", "observedMs"];
 
 // Each index carries the columns that its queries test, so they never visit the table.
 const indexes = {
-  byObserved: ["observedMs", "seq", ...facets, ...place],
-  byDay: ["day", ...facets, ...place],
-  byRegion: ["region", "seq", ...facets, ...place],
-  byTile: ["tile", "seq", ...facets, ...place],
-  byTileGroup: ["tile", ...facets, ...place],
-  byPlot: ["plot", "seq", ...facets, ...place],
-  byOwner: ["ownerId", "seq", ...facets, ...place],
-  bySpecies: ["speciesId", "seq", ...facets, ...place],
+  byArrival: ["seq", ...tested],
+  byObserved: ["observedMs", "seq", ...tested],
+  byDay: ["day", "seq", ...tested],
+  byRegion: ["region", "seq", ...tested],
+  byTile: ["tile", "seq", ...tested],
+  byTileGroup: ["tile", ...facets, "lat", "lng", "seq"],
+  byPlot: ["plot", "seq", ...tested],
+  byOwner: ["ownerId", "seq", ...tested, "speciesId"],
+  bySpecies: ["speciesId", "seq", ...tested],
 };
 
 export async function createListings(db: Untyped): Promise<void> {
@@ -95,4 +96,13 @@ export async function createListings(db: Untyped): Promise<void> {
     ])
     .$call(storedByKey)
     .execute();
+
+  for (const table of ["cellCounts", "monthCounts"]) {
+    await db.schema
+      .createIndex(`${table}_emptied`)
+      .on(table)
+      .column("count")
+      .where("count", "=", 0)
+      .execute();
+  }
 }

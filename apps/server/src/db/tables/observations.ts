@@ -9,7 +9,7 @@ import type {
 import type { Generated, Selectable } from "kysely";
 
 export type ObservationTables = {
-  /** The truth, true place included. Written only through `saveRecords` and `deleteRecords`. */
+  /** The truth, true place included. Written only by observations/store. */
   observations: {
     /** The order of arrival. */
     seq: Generated<number>;
@@ -31,6 +31,8 @@ export type ObservationTables = {
     accuracyM: number | null;
     regionCode: string | null;
     obscured: 0 | 1;
+    /** The region that others see. */
+    publicRegionCode: string | null;
     weatherCondition: WeatherCondition | null;
     weatherTempC: number | null;
     weatherSource: WeatherSource | null;

@@ -1,0 +1,114 @@
+import {
+  brokenMissionRule,
+  hasArea,
+  localDateOf,
+  newTagRefusal,
+  type MissionRules,
+  type TaggedFind,
+  type TagRefusal,
+} from "@deulpan/domain";
+import type { MissionRow, Trx } from "../../db";
+import type { StoredRecord } from "../store";
+
+type Tagging = Pick<StoredRecord, "tags" | "rejectedMissions">;
+type Find = TaggedFind & Pick<StoredRecord, "id" | "ownerId">;
+
+export function missionRulesOf(row: MissionRow): MissionRules {
+  return {
+    taxonGroups: JSON.parse(row.taxonGroups),
+    areaRegionCodes: JSON.parse(row.areaRegionCodes),
+    areaPolygon: row.areaPolygon && JSON.parse(row.areaPolygon),
+    startDate: row.startDate,
+    endDate: row.endDate,
+  };
+}
+
+/**
+ * The tags that hold after a change. `wanted` is the owner's new list, if they
+ * sent one. A tag that fails never fails the record: it is kept with its reason.
+ */
+export async function judgeTags(
+  trx: Trx,
+  before: StoredRecord | null,
+  find: Find,
+  wanted?: string[],
+): Promise<Tagging> {
+  const held = new Map(before?.tags.map((tag) => [tag.missionId, tag]));
+  const missionIds = [...new Set(wanted ?? held.keys())];
+  const tagging: Tagging = {
+    tags: [],
+    rejectedMissions: before && !wanted ? [...before.rejectedMissions] : [],
+  };
+  const recheck = before !== null && hasMoved(before, find);
+
+  for (const missionId of missionIds) {
+    const mission = await missionAsSeenBy(trx, missionId, find);
+    const tag = held.get(missionId);
+    if (!mission) {
+      tagging.rejectedMissions.push({ missionId, reason: "mission_not_found" });
+      continue;
+    }
+    const rules = missionRulesOf(mission);
+    const reason = tag
+      ? recheck && brokenMissionRule(rules, find)
+      : refusalOfNewTag(mission, find);
+    if (reason) tagging.rejectedMissions.push({ missionId, reason });
+    else
+      tagging.tags.push({
+        missionId,
+        areaBound: tag?.areaBound || hasArea(rules),
+      });
+  }
+  return tagging;
+}
+
+function hasMoved(before: Find, after: Find): boolean {
+  return (
+    before.taxonGroup !== after.taxonGroup ||
+    localDateOf(before.observedAt) !== localDateOf(after.observedAt) ||
+    before.lat !== after.lat ||
+    before.lng !== after.lng
+  );
+}
+
+type SeenMission = MissionRow & {
+  participant: string | null;
+  removed: string | null;
+};
+
+function missionAsSeenBy(
+  trx: Trx,
+  missionId: string,
+  { id, ownerId }: Find,
+): Promise<SeenMission | undefined> {
+  return trx
+    .selectFrom("missions")
+    .leftJoin("participants", (join) =>
+      join
+        .onRef("participants.missionId", "=", "missions.id")
+        .on("participants.userId", "=", ownerId),
+    )
+    .leftJoin("missionRemovals", (join) =>
+      join
+        .onRef("missionRemovals.missionId", "=", "missions.id")
+        .on("missionRemovals.observationId", "=", id),
+    )
+    .selectAll("missions")
+    .select([
+      "participants.userId as participant",
+      "missionRemovals.observationId as removed",
+    ])
+    .where("missions.id", "=", missionId)
+    .executeTakeFirst();
+}
+
+function refusalOfNewTag(mission: SeenMission, find: Find): TagRefusal | null {
+  if (mission.state === "draft" && mission.ownerId !== find.ownerId)
+    return "mission_not_found";
+  if (mission.removed) return "removed_by_organiser";
+  return newTagRefusal(
+    { ...missionRulesOf(mission), state: mission.state },
+    find,
+    mission.participant !== null,
+  );
+}

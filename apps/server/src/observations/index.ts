@@ -1,0 +1,19 @@
+export { missionRecordCounts, speciesRecordsByMonth } from "./browse/counts";
+export { browseRoutes } from "./browse/routes";
+export {
+  createRecord,
+  deleteRecordsOf,
+  hideProtectedInMission,
+  missionRulesOf,
+  refreshProtection,
+  removeFromMission,
+  reviseRecord,
+} from "./edits";
+export { observationRoutes, type RecordListener } from "./routes";
+export {
+  canSee,
+  findVisibleRecord,
+  lockVisibleRecord,
+  type StoredRecord,
+} from "./store";
+export { showRecord } from "./view";

@@ -1,0 +1,4 @@
+export * from "./codes";
+export * from "./grid";
+export * from "./relist";
+export * from "./scopes";

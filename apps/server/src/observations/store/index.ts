@@ -1,0 +1,5 @@
+export * from "./findRecords";
+export * from "./listingsOf";
+export * from "./saveRecords";
+export * from "./storedRecord";
+export * from "./visibility";

@@ -1,0 +1,75 @@
+import type { Observation, Weather } from "@deulpan/domain";
+import type { ObservationRow } from "../../db";
+import type { MediaViewRow } from "../../media";
+
+export type MissionTag = {
+  missionId: string;
+  /** Once the mission has had an area, the tag tells where the record is. */
+  areaBound: boolean;
+};
+
+export type RejectedMission = NonNullable<
+  Observation["rejectedMissions"]
+>[number];
+
+type Parsed = {
+  media: MediaViewRow[];
+  obscured: boolean;
+  weather: Weather | null;
+  tags: MissionTag[];
+  rejectedMissions: RejectedMission[];
+};
+
+/** A record as its owner made it. Never send one: `showRecord` says what a viewer gets. */
+export type StoredRecord = Parsed &
+  Omit<
+    ObservationRow,
+    keyof Parsed | "weatherCondition" | "weatherTempC" | "weatherSource"
+  >;
+
+export function fromRow(row: ObservationRow): StoredRecord {
+  const { weatherCondition: condition, weatherSource: source } = row;
+  return {
+    seq: row.seq,
+    id: row.id,
+    ownerId: row.ownerId,
+    change: row.change,
+    media: JSON.parse(row.media),
+    taxonGroup: row.taxonGroup,
+    speciesId: row.speciesId,
+    idStatus: row.idStatus,
+    habitat: row.habitat,
+    count: row.count,
+    note: row.note,
+    observedAt: row.observedAt,
+    lat: row.lat,
+    lng: row.lng,
+    accuracyM: row.accuracyM,
+    regionCode: row.regionCode,
+    obscured: row.obscured === 1,
+    publicRegionCode: row.publicRegionCode,
+    weather: condition &&
+      source && { condition, tempC: row.weatherTempC, source },
+    visibility: row.visibility,
+    tags: JSON.parse(row.tags),
+    rejectedMissions: JSON.parse(row.rejectedMissions),
+    createdAt: row.createdAt,
+    updatedAt: row.updatedAt,
+  };
+}
+
+export function toRow({
+  weather,
+  ...record
+}: Omit<StoredRecord, "seq">): Omit<ObservationRow, "seq"> {
+  return {
+    ...record,
+    media: JSON.stringify(record.media),
+    obscured: record.obscured ? 1 : 0,
+    weatherCondition: weather?.condition ?? null,
+    weatherTempC: weather?.tempC ?? null,
+    weatherSource: weather?.source ?? null,
+    tags: JSON.stringify(record.tags),
+    rejectedMissions: JSON.stringify(record.rejectedMissions),
+  };
+}
