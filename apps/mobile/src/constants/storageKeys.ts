@@ -6,4 +6,6 @@ export const storageKeys = {
   settings: "settings/v1",
   account: "account/v1",
   seenRecords: `${CACHE_PREFIX}records/v1`,
+  joinedMissions: (accountId: string) =>
+    `${CACHE_PREFIX}joined-missions/v1/${accountId}`,
 } as const;

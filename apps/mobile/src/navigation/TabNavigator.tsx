@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, IconButton, type IconName } from "../components/base";
 import { space, type ScreenProps, type TabParams } from "../constants";
 import { useAppSelector, useTheme } from "../hooks";
+import { useJoinedMissions } from "../hooks/missions/useJoinedMissions";
 import {
   ExploreScreen,
   HomeScreen,
@@ -30,6 +31,8 @@ export function TabNavigator({ navigation }: ScreenProps<"Tabs">) {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const unsentCount = useAppSelector((state) => state.notebook.unsentCount);
+  // Fetched while there is signal, for the record form to offer when there is none.
+  useJoinedMissions();
 
   return (
     <Tab.Navigator

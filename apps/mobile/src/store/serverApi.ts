@@ -1,4 +1,5 @@
 import { ApiError, type ApiFailure } from "@deulpan/api-client";
+import { limits, type Page, type PageQuery } from "@deulpan/domain";
 import { createApi, fakeBaseQuery } from "@reduxjs/toolkit/query/react";
 
 /** The cache of what the server says. Each area injects its own endpoints. */
@@ -36,4 +37,24 @@ export function failureOf(error: unknown): ApiFailure | null {
   return typeof error === "object" && error !== null && "kind" in error
     ? (error as ApiFailure)
     : null;
+}
+
+/** How an infinite query walks the server's lists. The first page has no cursor. */
+export const cursorPages = {
+  initialPageParam: "",
+  getNextPageParam: (page: Page<unknown>) => page.nextCursor,
+};
+
+/** Every item of a list that is short by its nature. */
+export async function allPages<Item>(
+  fetchPage: (query: PageQuery) => Promise<Page<Item>>,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await fetchPage({ limit: limits.pageItems, cursor });
+    items.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return items;
 }

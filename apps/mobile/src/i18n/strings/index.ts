@@ -2,6 +2,8 @@ export { account } from "./account";
 export { common } from "./common";
 export { player } from "./player";
 export { records } from "./records";
+export { discussion } from "./discussion";
+export { missions } from "./missions";
 export { refusals } from "./refusals";
 export { screens } from "./screens";
 export { settings } from "./settings";

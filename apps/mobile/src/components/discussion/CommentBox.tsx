@@ -1,0 +1,52 @@
+import { newCommentSchema } from "@deulpan/domain";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useAction, useFormats } from "../../hooks";
+import { newId } from "../../platform/ids";
+import { addComment } from "../../store/discussionEndpoints";
+import { IconButton } from "../base";
+import { InlineError } from "../feedback";
+import { TextBox } from "../forms";
+import { Column } from "../layout";
+
+type CommentBoxProps = { recordId: string };
+
+export function CommentBox({ recordId }: CommentBoxProps) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  // The id follows the text: sending the same words again, after a lost answer, makes one comment.
+  const [draft, setDraft] = useState({ id: "", text: "" });
+  const [problem, setProblem] = useState<string | null>(null);
+
+  const send = useAction(async () => {
+    const issue = newCommentSchema.shape.text.safeParse(draft.text).error
+      ?.issues[0];
+    setProblem(issue ? formats.problem(issue.message) : null);
+    if (issue) return;
+    await addComment(recordId, draft);
+    setDraft((current) => (current === draft ? { id: "", text: "" } : current));
+  });
+  const error = problem ?? send.error;
+
+  return (
+    <Column gap="xs">
+      <TextBox
+        multiline
+        label={t("discussion.writeComment")}
+        placeholder={t("discussion.writeComment")}
+        value={draft.text}
+        onChangeText={(text) => setDraft({ id: newId(), text })}
+        error={error}
+        trailing={
+          <IconButton
+            icon="send-outline"
+            label={t("discussion.sendComment")}
+            disabled={send.busy}
+            onPress={() => void send.run()}
+          />
+        }
+      />
+      <InlineError message={error} />
+    </Column>
+  );
+}

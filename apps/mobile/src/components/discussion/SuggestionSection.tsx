@@ -1,0 +1,64 @@
+import type { Observation } from "@deulpan/domain";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useAccount, useSignedInAction } from "../../hooks";
+import { useSuggestionsQuery } from "../../store/discussionEndpoints";
+import { Button } from "../base";
+import { Column, Section } from "../layout";
+import { ListState } from "./ListState";
+import { SuggestionForm } from "./SuggestionForm";
+import { SuggestionItem } from "./SuggestionItem";
+
+export type DiscussedRecord = Pick<
+  Observation,
+  "id" | "ownerId" | "taxonGroup"
+>;
+
+type SuggestionSectionProps = { record: DiscussedRecord };
+
+export function SuggestionSection({ record }: SuggestionSectionProps) {
+  const { t } = useTranslation();
+  const signedIn = useSignedInAction();
+  const ownRecord = useAccount()?.id === record.ownerId;
+  const [suggesting, setSuggesting] = useState(false);
+  const {
+    currentData: suggestions,
+    error,
+    refetch,
+  } = useSuggestionsQuery(record.id);
+
+  return (
+    <Section title={t("discussion.suggestions")}>
+      <Column gap="md">
+        {suggestions?.map((suggestion) => (
+          <SuggestionItem
+            key={suggestion.id}
+            suggestion={suggestion}
+            ownRecord={ownRecord}
+          />
+        ))}
+        <ListState
+          length={suggestions?.length}
+          error={error}
+          emptyText={t("discussion.noSuggestions")}
+          onRetry={refetch}
+        />
+        {suggesting ? (
+          <SuggestionForm
+            record={record}
+            onClose={() => setSuggesting(false)}
+          />
+        ) : (
+          !ownRecord && (
+            <Button
+              kind="outlined"
+              icon="pricetag-outline"
+              label={t("discussion.suggest")}
+              onPress={signedIn(() => setSuggesting(true))}
+            />
+          )
+        )}
+      </Column>
+    </Section>
+  );
+}

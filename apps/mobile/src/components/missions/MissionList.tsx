@@ -1,0 +1,48 @@
+import type { MissionTab } from "@deulpan/domain";
+import { FlashList } from "@shopify/flash-list";
+import { useTranslation } from "react-i18next";
+import { useMissionsInfiniteQuery } from "../../store/missionEndpoints";
+import { FailureNotice, LoadingNotice, Notice } from "../feedback";
+import { MissionRow } from "./MissionRow";
+
+type MissionListProps = { tab: MissionTab; onCreate: () => void };
+
+export function MissionList({ tab, onCreate }: MissionListProps) {
+  const { t } = useTranslation();
+  const {
+    currentData,
+    error,
+    isFetching,
+    hasNextPage,
+    fetchNextPage,
+    refetch,
+  } = useMissionsInfiniteQuery(tab, { refetchOnMountOrArgChange: true });
+  const missions = currentData?.pages.flatMap((page) => page.items);
+  const failure =
+    error && !isFetching ? (
+      <FailureNotice error={error} onRetry={refetch} />
+    ) : null;
+
+  if (!missions) return failure ?? <LoadingNotice />;
+  if (missions.length === 0) {
+    return (
+      <Notice
+        icon="flag-outline"
+        message={t(`missions.empty.${tab}`)}
+        hint={t("missions.emptyHint")}
+        action={{ label: t("screens.MissionEditor"), onPress: onCreate }}
+      />
+    );
+  }
+  return (
+    <FlashList
+      data={missions}
+      keyExtractor={(mission) => mission.id}
+      renderItem={({ item }) => <MissionRow mission={item} />}
+      onEndReached={() => hasNextPage && void fetchNextPage()}
+      refreshing={false}
+      onRefresh={refetch}
+      ListFooterComponent={failure}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import type { Mission } from "@deulpan/domain";
+import { useTranslation } from "react-i18next";
+import { useMissionWording } from "../../hooks/missions/useMissionWording";
+import { Avatar, Text } from "../base";
+import { DetailLine, Row, Section } from "../layout";
+import { MissionActions } from "./MissionActions";
+
+type MissionSummaryProps = { mission: Mission };
+
+export function MissionSummary({ mission }: MissionSummaryProps) {
+  const { t } = useTranslation();
+  const wording = useMissionWording(mission);
+  const { participants, participantIds } = mission;
+  const unnamed = participantIds.length - participants.length;
+  return (
+    <>
+      <Section>
+        <Text role="heading" variant="title">
+          {mission.title}
+        </Text>
+        <Text
+          variant="strong"
+          color={mission.state === "open" ? "named" : "label"}
+        >
+          {wording.standing}
+        </Text>
+        {mission.description !== "" && (
+          <Text selectable>{mission.description}</Text>
+        )}
+        <MissionActions mission={mission} />
+      </Section>
+      <Section title={t("missions.rules")}>
+        {(["groups", "area", "dates"] as const).map((rule) => (
+          <DetailLine
+            key={rule}
+            label={t(`missions.${rule}`)}
+            value={wording[rule]}
+          />
+        ))}
+        <DetailLine
+          label={t("missions.organiser")}
+          value={mission.owner?.displayName ?? t("common.deletedUser")}
+        />
+      </Section>
+      <Section
+        title={t("missions.participants", { count: participantIds.length })}
+      >
+        <Row wrap gap="md">
+          {participants.map((person) => (
+            <Row key={person.id} gap="xs">
+              <Avatar person={person} size={28} />
+              <Text>{person.displayName}</Text>
+            </Row>
+          ))}
+          {unnamed > 0 && (
+            <Text color="label">{t("missions.more", { count: unnamed })}</Text>
+          )}
+        </Row>
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,4 @@
+export * from "./JoinedMissions";
+export * from "./MissionList";
+export * from "./MissionSummary";
+export * from "./MissionTagField";
