@@ -1,0 +1,4 @@
+import { buildApp, buildServer } from "./lib/steps.mjs";
+
+await buildServer();
+await buildApp();
