@@ -1,11 +1,7 @@
 import { boundsAround, kmPerDegree, type Point } from "@deulpan/domain";
 import Flatbush from "flatbush";
 import classifyPoint from "robust-point-in-polygon";
-import { isNorthOfBorder } from "./border";
 import { boundsOf, type Piece, type Ring } from "./pieces";
-
-/** The boundaries cover land only; shores, tidal flats and the territorial sea lie within this reach. */
-export const OFFSHORE_KM = 22;
 
 export type Locator = {
   /** The code of the piece that holds the point, else of the nearest within `reachKm`. */
@@ -42,10 +38,7 @@ export function createLocator(pieces: readonly Piece[]): Locator {
       const holder = piecesAround(point, 0).find((piece) =>
         holds(piece, point),
       );
-      if (holder) return holder.code;
-      return isNorthOfBorder(point)
-        ? null
-        : (nearest(point, reachKm)?.code ?? null);
+      return (holder ?? nearest(point, reachKm))?.code ?? null;
     },
   };
 }

@@ -1,5 +1,8 @@
 import { polygonHolds, type Point } from "@deulpan/domain";
 
+/** The boundaries cover land only; shores, tidal flats and the territorial sea lie within this reach. */
+export const OFFSHORE_KM = 22;
+
 // The land and sea north of the armistice line, drawn to a few kilometres. Model-labelled.
 const NORTH = [
   [38.05, 124],
@@ -24,6 +27,7 @@ const NORTH = [
   [39, 124],
 ].map(([lat, lng]) => ({ lat, lng }));
 
-export function isNorthOfBorder(point: Point): boolean {
-  return polygonHolds(NORTH, point);
+/** How far a point may lie from a district and still take its code. */
+export function reachKmAt(point: Point): number {
+  return polygonHolds(NORTH, point) ? 0 : OFFSHORE_KM;
 }
