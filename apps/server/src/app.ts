@@ -15,6 +15,7 @@ import { logAnswer } from "./http/logging";
 import { publishOpenApi } from "./http/openApi";
 import { limitWrites } from "./http/writeLimit";
 import { browserBuildDir, version } from "./installation";
+import { acceptSockets } from "./live";
 import { addRoutes } from "./routes";
 import type { Services } from "./services";
 
@@ -66,6 +67,7 @@ export async function buildApp(services: Services): Promise<Api> {
     encodings: ["br", "gzip"],
     globalDecompression: false,
   });
+  await acceptSockets(app);
   recogniseSessions(app, services);
   await limitWrites(app);
   await publishOpenApi(app, version);

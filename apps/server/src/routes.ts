@@ -1,9 +1,14 @@
 import { authRoutes, linkRoutes, profileRoutes } from "./accounts";
+import { commentRoutes } from "./comments";
 import { healthRoutes } from "./health";
 import type { Api } from "./http";
+import { liveRoutes } from "./live";
 import { mediaRoutes } from "./media";
+import { missionRoutes } from "./missions";
 import { browseRoutes, observationRoutes } from "./observations";
 import type { Services } from "./services";
+import { shareRoutes } from "./share";
+import { suggestionRoutes } from "./suggestions";
 import { weatherRoutes } from "./weather";
 
 export async function addRoutes(app: Api, services: Services): Promise<void> {
@@ -12,7 +17,12 @@ export async function addRoutes(app: Api, services: Services): Promise<void> {
   linkRoutes(app, services);
   profileRoutes(app, services);
   mediaRoutes(app, services);
-  observationRoutes(app, services);
+  observationRoutes(app, services, services.live.recordChanged);
   browseRoutes(app, services);
+  suggestionRoutes(app, services);
+  commentRoutes(app, services);
+  liveRoutes(app, services);
+  missionRoutes(app, services);
+  shareRoutes(app, services);
   weatherRoutes(app, services);
 }

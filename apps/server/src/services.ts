@@ -3,6 +3,7 @@ import { pino } from "pino";
 import type { Config } from "./config";
 import { openDatabase, openHeavyReads } from "./db";
 import { logSerializers } from "./http/logging";
+import { openLiveBus } from "./live";
 import { openMail } from "./mail";
 import { openMediaLibrary } from "./media";
 import { chooseWeatherProvider } from "./weather";
@@ -27,6 +28,7 @@ export async function openServices(config: Config) {
   );
   const heavyReads = openHeavyReads(db, config.dataDir);
   const media = await openMediaLibrary(db, config, log);
+  const live = await openLiveBus(db, config, log);
 
   return {
     config,
@@ -34,10 +36,12 @@ export async function openServices(config: Config) {
     db,
     heavyReads,
     media,
+    live,
     sendMail: openMail(config, log),
     weather: chooseWeatherProvider(config),
 
     async close(): Promise<void> {
+      await live.close();
       media.store.close();
       await heavyReads.close();
       await db.destroy();

@@ -13,6 +13,7 @@ export const errorCatalogue = {
   changed_meanwhile: [409, "This record was changed meanwhile"],
   email_taken: [409, "An account with this e-mail already exists"],
   mission_not_open: [409, "This mission is not open"],
+  mission_published: [409, "An open mission cannot become a draft again"],
   organiser_cannot_leave: [409, "The organiser cannot leave their mission"],
   deleted: [410, "This was deleted"],
   body_too_large: [413, "The request is too large"],

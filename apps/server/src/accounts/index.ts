@@ -1,3 +1,4 @@
+export * from "./author";
 export * from "./authRoutes";
 export * from "./linkRoutes";
 export * from "./profileRoutes";

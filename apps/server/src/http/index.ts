@@ -2,3 +2,4 @@ export * from "./api";
 export * from "./caller";
 export * from "./htmlPage";
 export * from "./refusal";
+export * from "./seqPages";

@@ -1,1 +1,2 @@
 export { seedSpecies } from "./store";
+export { speciesNameOf } from "./speciesName";

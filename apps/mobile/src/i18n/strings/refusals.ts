@@ -63,6 +63,7 @@ const ko: Refusals = {
     id_taken: "사용할 수 없는 식별자입니다",
     email_taken: "이미 가입된 이메일입니다",
     mission_not_open: "진행 중인 미션이 아닙니다",
+    mission_published: "시작한 미션은 초안으로 되돌릴 수 없습니다",
     organiser_cannot_leave: "주최자는 미션에서 나갈 수 없습니다",
     deleted: "삭제된 항목입니다",
     body_too_large: "요청이 너무 큽니다",

@@ -1,0 +1,2 @@
+export { addComment } from "./queries";
+export * from "./routes";

@@ -1,0 +1,2 @@
+export { agree, suggest } from "./naming";
+export * from "./routes";
