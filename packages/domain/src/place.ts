@@ -79,6 +79,18 @@ export function obscuredPoint({ lat, lng }: Point): Point {
   return { lat: cellCentre(lat, 90), lng: cellCentre(lng, 180) };
 }
 
+/** The corners of that cell, for drawing it. */
+export function obscuredCell(point: Point): Point[] {
+  const { lat, lng } = obscuredPoint(point);
+  const half = 0.5 / OBSCURED_CELLS_PER_DEGREE;
+  return [
+    { lat: lat - half, lng: lng - half },
+    { lat: lat - half, lng: lng + half },
+    { lat: lat + half, lng: lng + half },
+    { lat: lat + half, lng: lng - half },
+  ];
+}
+
 function cellCentre(degrees: number, max: number): number {
   const cell = Math.min(
     Math.floor(degrees * OBSCURED_CELLS_PER_DEGREE),

@@ -4,6 +4,7 @@ export { player } from "./player";
 export { records } from "./records";
 export { discussion } from "./discussion";
 export { missions } from "./missions";
+export { map } from "./map";
 export { refusals } from "./refusals";
 export { screens } from "./screens";
 export { settings } from "./settings";

@@ -1,0 +1,82 @@
+import type { Region } from "@deulpan/domain";
+import { useCallback, useImperativeHandle, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { RADIUS, space } from "../../constants";
+import { useFormats, useTheme } from "../../hooks";
+import { MapSurface, type MapHandle, type MapProps } from "../../platform/map";
+import { IconButton } from "../base";
+import { Separator } from "../layout";
+
+/** Map labels go without a province's long legal form, as on any Korean map. */
+const LEGAL_FORM = /(통합)?(특별자치[시도]|특별시|광역시)$/;
+
+type MapCanvasProps = Omit<MapProps, "theme" | "nameOf" | "label"> & {
+  label?: string;
+  onLocate?: () => void;
+};
+
+/** A map in the app's theme and language, with buttons for those who cannot pinch. */
+export function MapCanvas({ ref, label, onLocate, ...rest }: MapCanvasProps) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const formats = useFormats();
+  const map = useRef<MapHandle>(null);
+  const nameOf = useCallback(
+    (region: Region) => formats.regionName(region).replace(LEGAL_FORM, ""),
+    [formats],
+  );
+  useImperativeHandle(ref, () => ({
+    show: (bounds) => map.current?.show(bounds),
+    zoomBy: (steps) => map.current?.zoomBy(steps),
+  }));
+
+  const { header: backgroundColor, hairline: borderColor } = theme.colors;
+  return (
+    <View style={styles.fill}>
+      <MapSurface
+        {...rest}
+        ref={map}
+        label={label ?? t("map.label")}
+        theme={theme}
+        nameOf={nameOf}
+      />
+      {!rest.still && (
+        <View style={[styles.buttons, { backgroundColor, borderColor }]}>
+          {onLocate && (
+            <>
+              <IconButton
+                icon="locate-outline"
+                label={t("map.myLocation")}
+                onPress={onLocate}
+              />
+              <Separator />
+            </>
+          )}
+          <IconButton
+            icon="add-outline"
+            label={t("map.zoomIn")}
+            onPress={() => map.current?.zoomBy(1)}
+          />
+          <Separator />
+          <IconButton
+            icon="remove-outline"
+            label={t("map.zoomOut")}
+            onPress={() => map.current?.zoomBy(-1)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  buttons: {
+    position: "absolute",
+    right: space.md,
+    bottom: space.md,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+  },
+});

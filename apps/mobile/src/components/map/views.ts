@@ -1,0 +1,37 @@
+import { boundsAround, type Bounds, type Point } from "@deulpan/domain";
+import { districtOutlines, provinceOutlines } from "@deulpan/regions";
+import { boundsOf } from "../../platform/map";
+
+/** From Baengnyeongdo to Ulleungdo would leave the mainland small, so this frames the mainland and Jeju. */
+export const COUNTRY: Bounds = {
+  west: 125.7,
+  south: 33,
+  east: 130,
+  north: 38.75,
+};
+
+const NEIGHBOURHOOD_KM = 5;
+const MARGIN = 0.12;
+
+export function viewAround(point: Point): Bounds {
+  return boundsAround(point, NEIGHBOURHOOD_KM);
+}
+
+/** Holds all the points, clear of the edges. */
+export function viewOf(points: Point[]): Bounds {
+  const { west, south, east, north } = boundsOf(points);
+  const margin = Math.max(east - west, north - south, 0.02) * MARGIN;
+  return {
+    west: west - margin,
+    south: south - margin,
+    east: east + margin,
+    north: north + margin,
+  };
+}
+
+export function outlinesOf(regionCodes: readonly string[]): Point[][] {
+  if (regionCodes.length === 0) return [];
+  return [...provinceOutlines(), ...districtOutlines()]
+    .filter(({ code }) => regionCodes.includes(code))
+    .map(({ ring }) => ring);
+}

@@ -1,0 +1,62 @@
+import { kmPerDegree } from "@deulpan/domain";
+import { regionAt, regionByCode } from "@deulpan/regions";
+import { memo } from "react";
+import { StyleSheet, Text, View } from "react-native";
+import { space, typography, type Colors } from "../../../constants";
+import { unproject, worldSize, type Camera } from "../camera";
+import type { MapProps } from "../types";
+
+const LONGEST = 80;
+/** From here on a district's own name is usually out of sight. */
+const NAMES_CENTRE_FROM_ZOOM = 11;
+
+type ScaleBarProps = {
+  camera: Camera;
+  colors: Colors;
+  nameOf: MapProps["nameOf"];
+};
+
+/** With no roads or rivers to go by, a scale and the district's name say where the map is. */
+export const ScaleBar = memo(function ScaleBar({
+  camera,
+  colors,
+  nameOf,
+}: ScaleBarProps) {
+  const centre = unproject(camera);
+  const metresPerPoint =
+    (kmPerDegree(centre.lat).lng * 360_000) / worldSize(camera.zoom);
+  const metres = roundDown(LONGEST * metresPerPoint);
+  const code = camera.zoom >= NAMES_CENTRE_FROM_ZOOM && regionAt(centre);
+  const district = code && regionByCode(code);
+
+  return (
+    <View aria-hidden style={styles.corner}>
+      <Text style={[typography.caption, { color: colors.label }]}>
+        {metres < 1000 ? `${metres} m` : `${metres / 1000} km`}
+        {district && ` · ${nameOf(district)}`}
+      </Text>
+      <View
+        style={[
+          styles.bar,
+          { width: metres / metresPerPoint, borderColor: colors.label },
+        ]}
+      />
+    </View>
+  );
+});
+
+/** To 1, 2 or 5 times a power of ten. */
+function roundDown(value: number): number {
+  const power = 10 ** Math.floor(Math.log10(value));
+  return power * ([5, 2].find((digit) => digit * power <= value) ?? 1);
+}
+
+const styles = StyleSheet.create({
+  corner: {
+    position: "absolute",
+    left: space.md,
+    bottom: space.sm,
+    pointerEvents: "none",
+  },
+  bar: { height: 5, borderWidth: 1, borderTopWidth: 0 },
+});

@@ -1,0 +1,97 @@
+import { useEffect, useMemo, useRef, useState } from "react";
+import { Animated, Easing } from "react-native";
+import { worldSize, type Camera } from "../camera";
+
+/** How far the land is drawn beyond each edge, in points. */
+export const OVERDRAW = 120;
+
+const GLIDE_MS = 300;
+const REST_MS = 120;
+
+/** `live` follows the finger, `drawn` is what the land was last drawn for, and `rested` is where the map last stood still. */
+type Cameras = Record<"live" | "drawn" | "rested", Camera>;
+
+export type Steering = {
+  current(): Camera;
+  jumpTo(camera: Camera): void;
+  glideTo(camera: Camera): void;
+};
+
+export function useCamera(initial: Camera): [Cameras, Steering] {
+  const [cameras, setCameras] = useState<Cameras>({
+    live: initial,
+    drawn: initial,
+    rested: initial,
+  });
+  const latest = useRef(initial);
+  const [progress] = useState(() => new Animated.Value(0));
+
+  const { live, rested } = cameras;
+  useEffect(() => {
+    if (live === rested) return;
+    const timer = setTimeout(
+      () => setCameras({ live, drawn: live, rested: live }),
+      REST_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [live, rested]);
+
+  useEffect(() => () => progress.stopAnimation(), [progress]);
+
+  const steering = useMemo((): Steering => {
+    function move(camera: Camera): void {
+      latest.current = camera;
+      setCameras((before) => ({
+        ...before,
+        live: camera,
+        drawn: covers(before.drawn, camera) ? before.drawn : camera,
+      }));
+    }
+    return {
+      current: () => latest.current,
+      jumpTo(camera) {
+        progress.stopAnimation();
+        move(camera);
+      },
+      glideTo(target) {
+        const start = latest.current;
+        progress.removeAllListeners();
+        progress.setValue(0);
+        progress.addListener(({ value }) =>
+          move(between(start, target, value)),
+        );
+        Animated.timing(progress, {
+          toValue: 1,
+          duration: GLIDE_MS,
+          easing: Easing.out(Easing.cubic),
+          useNativeDriver: false,
+        }).start();
+      },
+    };
+  }, [progress]);
+
+  return [cameras, steering];
+}
+
+/** Whether shifting and scaling the last drawing still fills the screen, sharply enough. */
+function covers(drawn: Camera, live: Camera): boolean {
+  const shift = Math.hypot(live.x - drawn.x, live.y - drawn.y);
+  const closer = live.zoom - drawn.zoom;
+  return (
+    shift * worldSize(drawn.zoom) < OVERDRAW && closer > -0.4 && closer < 1
+  );
+}
+
+/** The centre moves with the span in sight, so that the target never swings out of view. */
+function between(start: Camera, end: Camera, part: number): Camera {
+  const steps = end.zoom - start.zoom;
+  const way =
+    Math.abs(steps) < 0.01
+      ? part
+      : (1 - 2 ** (-steps * part)) / (1 - 2 ** -steps);
+  return {
+    x: start.x + (end.x - start.x) * way,
+    y: start.y + (end.y - start.y) * way,
+    zoom: start.zoom + steps * part,
+  };
+}
