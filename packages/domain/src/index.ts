@@ -15,6 +15,7 @@ export * from "./place";
 export * from "./polygon";
 export * from "./problems";
 export * from "./provenance";
+export * from "./recordSearch";
 export * from "./species";
 export { nameMatcher } from "./speciesKeys";
 export * from "./speciesPack";
