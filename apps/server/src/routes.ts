@@ -6,9 +6,11 @@ import { liveRoutes } from "./live";
 import { mediaRoutes } from "./media";
 import { missionRoutes } from "./missions";
 import { browseRoutes, observationRoutes } from "./observations";
+import { regionRoutes } from "./regions";
 import type { Services } from "./services";
 import { shareRoutes } from "./share";
 import { suggestionRoutes } from "./suggestions";
+import { speciesRoutes } from "./species";
 import { weatherRoutes } from "./weather";
 
 export async function addRoutes(app: Api, services: Services): Promise<void> {
@@ -24,5 +26,7 @@ export async function addRoutes(app: Api, services: Services): Promise<void> {
   liveRoutes(app, services);
   missionRoutes(app, services);
   shareRoutes(app, services);
+  speciesRoutes(app, services);
+  regionRoutes(app);
   weatherRoutes(app, services);
 }

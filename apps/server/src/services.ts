@@ -6,6 +6,7 @@ import { logSerializers } from "./http/logging";
 import { openLiveBus } from "./live";
 import { openMail } from "./mail";
 import { openMediaLibrary } from "./media";
+import { seedSpecies } from "./species";
 import { chooseWeatherProvider } from "./weather";
 
 function blame(setting: string) {
@@ -26,6 +27,7 @@ export async function openServices(config: Config) {
   const db = await openDatabase(config).catch(
     blame(config.databaseUrl ? "DATABASE_URL" : "DATA_DIR"),
   );
+  await seedSpecies(db);
   const heavyReads = openHeavyReads(db, config.dataDir);
   const media = await openMediaLibrary(db, config, log);
   const live = await openLiveBus(db, config, log);

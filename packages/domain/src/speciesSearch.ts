@@ -4,6 +4,7 @@ import { taxonGroups, type TaxonGroup } from "./vocabulary";
 export type SearchOptions = {
   /** Comes first among equally good matches; other groups are still found. */
   group?: TaxonGroup | null;
+  skip?: number;
   limit?: number;
 };
 
@@ -13,12 +14,13 @@ type KeyColumns = Record<keyof NameKeys, string[]> & { groups: string };
 export function searchKeys(
   columns: KeyColumns,
   text: string,
-  { group, limit = 30 }: SearchOptions = {},
+  { group, skip = 0, limit = 30 }: SearchOptions = {},
 ): number[] {
   const query = parseNameQuery(text);
   if (!query) return [];
 
   const { groups, [query.key]: keys } = columns;
+  const end = skip + limit;
   const needle = query.text;
   const chosenGroup = group ? String(taxonGroups.indexOf(group)) : null;
   const byFit = Object.values(fit).map(() => ({
@@ -31,10 +33,10 @@ export function searchKeys(
     if (position < 0) continue;
     const equals = byFit[fitAt(query, keys[line], position)];
     const lines = groups[line] === chosenGroup ? equals.chosen : equals.others;
-    if (lines.length < limit) lines.push(line);
+    if (lines.length < end) lines.push(line);
   }
 
   return byFit
     .flatMap(({ chosen, others }) => [...chosen, ...others])
-    .slice(0, limit);
+    .slice(skip, end);
 }

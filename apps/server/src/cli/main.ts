@@ -1,5 +1,6 @@
 import { Command } from "commander";
 import { version } from "../installation";
+import { addImportSpeciesCommand } from "./importSpecies";
 import { addServeCommand } from "./serve";
 
 const program = new Command("deulpan")
@@ -10,6 +11,7 @@ const program = new Command("deulpan")
   .showHelpAfterError();
 
 addServeCommand(program);
+addImportSpeciesCommand(program);
 
 try {
   await program.parseAsync();

@@ -2,6 +2,7 @@ import { createHash } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import { encodeSpeciesPack } from "@deulpan/domain";
 import type { Db, SpeciesRow, Trx } from "../db";
+import { refreshProtection } from "../observations";
 import type { Entry, StoredSpecies } from "./entry";
 import { mergeEntries, type Source } from "./merge";
 import { starterList } from "./starter";
@@ -13,6 +14,7 @@ export type ListChanges = {
   updated: number;
   total: number;
   protected: number;
+  obscuredRecords: number;
 };
 
 /** Applies this release's starter list, once. */
@@ -30,13 +32,16 @@ export async function seedSpecies(db: Db): Promise<void> {
   });
 }
 
-export function importEntries(
+export async function importEntries(
   db: Db,
   entries: readonly Entry[],
 ): Promise<ListChanges> {
-  return db
+  const changes = await db
     .transaction()
     .execute((trx) => applyEntries(trx, entries, "import"));
+  // On PostgreSQL, a record saved during the import still saw its species' old grade.
+  const late = await db.transaction().execute(refreshProtection);
+  return { ...changes, obscuredRecords: changes.obscuredRecords + late };
 }
 
 async function applyEntries(
@@ -74,6 +79,7 @@ async function applyEntries(
     updated: changed.length - added,
     total: list.length,
     protected: list.filter((one) => one.protectionGrade).length,
+    obscuredRecords: await refreshProtection(trx),
   };
 }
 

@@ -1,0 +1,46 @@
+import type { Db } from "../../db";
+import { importEntries } from "../store";
+import { readList, type ListFile } from "./readList";
+
+const ROWS_NAMED = 5;
+
+/** Loads a species list, all or nothing, and tells `report` how it goes. */
+export async function importSpecies(
+  db: Db,
+  file: string,
+  report: (line: string) => void,
+): Promise<void> {
+  report(`Reading ${file}`);
+  const list = await readList(file).catch((cause: Error) => {
+    throw new Error(
+      `${file} was not imported: ${cause.message}. Nothing was changed.`,
+      { cause },
+    );
+  });
+  remarksOn(list).forEach((remark) => report(remark));
+
+  report(`Storing ${list.entries.length} species`);
+  const changes = await importEntries(db, list.entries);
+  report(
+    `Added ${changes.added} and updated ${changes.updated}. The list has ${changes.total} species, ${changes.protected} of them protected.`,
+  );
+  report(`Records newly obscured: ${changes.obscuredRecords}`);
+}
+
+function remarksOn({
+  skippedSheets,
+  skippedRows,
+  repeatedRows,
+  roundedNumbers,
+}: ListFile): string[] {
+  const firstRows = skippedRows.slice(0, ROWS_NAMED).join("; ");
+  return [
+    skippedSheets.length &&
+      `Sheets skipped, with no species or no known group: ${skippedSheets.join(", ")}`,
+    skippedRows.length &&
+      `Rows skipped, with no scientific name: ${skippedRows.length} (${firstRows})`,
+    repeatedRows && `Rows skipped as repeats: ${repeatedRows}`,
+    roundedNumbers &&
+      `National numbers that Excel rounded (as in 1.2E+11): ${roundedNumbers}. These rows are matched by name.`,
+  ].filter((remark) => typeof remark === "string");
+}

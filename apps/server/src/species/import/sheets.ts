@@ -1,0 +1,64 @@
+import { isUtf8 } from "node:buffer";
+import { readFile } from "node:fs/promises";
+import { parse } from "csv-parse/sync";
+import { findHeader, HEADER_WITHIN_ROWS } from "./header";
+
+/** `name` is null for a CSV file. A row's index is its number less one. */
+export type Sheet = { name: string | null; rows: string[][] };
+
+export async function readSheets(file: string): Promise<Sheet[]> {
+  const bytes = await readFile(file);
+  if (bytes.length === 0) throw new Error("the file is empty");
+  return /\.xlsx$/i.test(file) ? readWorkbook(bytes) : [readCsv(bytes)];
+}
+
+async function readWorkbook(bytes: Buffer<ArrayBuffer>): Promise<Sheet[]> {
+  // Slow to load, and no other command needs it.
+  const { default: excel } = await import("exceljs");
+  const workbook = await new excel.Workbook().xlsx
+    .load(new Uint8Array(bytes).buffer)
+    .catch((cause) => {
+      throw new Error("it is damaged, or not an Excel workbook", { cause });
+    });
+
+  return workbook.worksheets.map((sheet) => {
+    const rows = Array.from({ length: sheet.rowCount }, (): string[] => []);
+    sheet.eachRow((row, rowNumber) =>
+      row.eachCell(({ master, col }, columnNumber) => {
+        // A merged cell speaks for every row that it spans, but only in its first column.
+        if (master.col === col)
+          rows[rowNumber - 1][columnNumber - 1] = tidy(master.text);
+      }),
+    );
+    return { name: tidy(sheet.name), rows };
+  });
+}
+
+function readCsv(bytes: Buffer): Sheet {
+  if (!isUtf8(bytes)) {
+    throw new Error(
+      'it is neither an .xlsx workbook nor UTF-8 text. In Excel, save it as "CSV UTF-8"',
+    );
+  }
+  function rowsOf(delimiter: string, to?: number): string[][] {
+    const options = { bom: true, relax_column_count: true, relax_quotes: true };
+    const rows = parse(bytes, {
+      ...options,
+      delimiter,
+      to,
+      skip_records_with_error: Boolean(to),
+    });
+    return rows.map((row) => row.map(tidy));
+  }
+  const delimiter = [",", ";", "\t"].find((candidate) =>
+    findHeader(rowsOf(candidate, HEADER_WITHIN_ROWS)),
+  );
+  return { name: null, rows: delimiter ? rowsOf(delimiter) : [] };
+}
+
+function tidy(cell: string): string {
+  return cell
+    .normalize("NFC")
+    .replace(/[\s\p{Cc}\p{Cf}]+/gu, " ")
+    .trim();
+}

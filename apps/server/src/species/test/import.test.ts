@@ -1,0 +1,200 @@
+import { openSpeciesPack } from "@deulpan/domain";
+import {
+  hasReference,
+  readReferenceCsv,
+  referencePath,
+} from "@deulpan/domain/reference";
+import { startTestServer } from "../../../test/harness";
+import { importSpecies, seedSpecies } from "..";
+import { starterList } from "../starter";
+import { useFiles } from "./lists";
+
+const write = useFiles();
+let server;
+
+beforeEach(async () => {
+  server = await startTestServer();
+});
+afterEach(() => server.close());
+
+async function importFile(file) {
+  const lines = [];
+  await importSpecies(server.services.db, file, (line) => lines.push(line));
+  return lines.join("\n");
+}
+
+/** Rows of number, Korean name, scientific name, group and grade. The numbers are made up. */
+function importRows(...rows) {
+  return importFile(
+    write(["KTSN,국명,학명,분류군,멸종위기", ...rows].join("\n")),
+  );
+}
+
+async function species(id) {
+  return (await server.guest.get(`/species/${id}`)).body;
+}
+
+function fetchPack() {
+  return fetch(`${server.url}/species/pack`);
+}
+
+test("a species keeps its id and records when matched by either name, and then by number", async () => {
+  const ann = await server.signUp();
+  const record = await ann.record({
+    taxonGroup: "bird",
+    speciesId: "parus-cinereus",
+  });
+
+  const summary = await importRows(
+    "120009990001,박새,Parus minor,조류,",
+    "120009990002,집참새,Passer montanus,조류,",
+    "120009990003,북방쇠박새,Poecile montanus,조류,",
+  );
+  expect(summary).toContain("Added 1 and updated 2.");
+  expect(await species("parus-cinereus")).toMatchObject({
+    scientificName: "Parus minor",
+    externalTsn: 120009990001,
+  });
+  expect((await species("parus-cinereus")).hierarchy).toHaveLength(5);
+  expect((await species("veratrum-oxysepalum")).externalTsn).toBeNull();
+  expect((await species("passer-montanus")).koreanName).toBe("집참새");
+
+  await importRows("120009990001,큰박새,Parus major,조류,");
+  expect(
+    (await ann.get(`/observations/${record.id}`)).body.species,
+  ).toMatchObject({
+    id: "parus-cinereus",
+    koreanName: "큰박새",
+  });
+});
+
+test("two numbered species that share a Korean name stay apart", async () => {
+  await importRows("120009990001,들풀,Herba prima,식물,");
+  await importRows("120009990002,들풀,Herba secunda,식물,");
+  expect((await species("herba-prima")).externalTsn).toBe(120009990001);
+  expect((await species("herba-secunda")).externalTsn).toBe(120009990002);
+});
+
+test("importing again changes nothing, also after Excel has rounded the numbers", async () => {
+  await importRows("120009990001,들풀,Herba prima,식물,");
+  const etag = (await fetchPack()).headers.get("etag");
+  expect(await importRows("1.2E+11,들풀,Herba prima,식물,")).toContain(
+    "Added 0 and updated 0.",
+  );
+  expect((await fetchPack()).headers.get("etag")).toBe(etag);
+});
+
+test("no status is lost, and subspecies inherit their species' grade", async () => {
+  await importRows(
+    ",재두루미,Antigone vipio,조류,",
+    ",작은재두루미,Antigone vipio minor,조류,",
+    ",큰재두루미,Grus vipio major,조류,",
+    ",늑대,Canis lupus,포유류,",
+    ",늑대,Canis lupus coreanus,포유류,",
+    ",꽃사슴,Cervus nippon,포유류,",
+  );
+  expect((await species("grus-vipio")).nationalStatus).toBe(
+    "멸종위기 야생생물 II급, 천연기념물",
+  );
+  expect((await species("antigone-vipio-minor")).nationalStatus).toBe(
+    "멸종위기 야생생물 II급",
+  );
+  expect((await species("grus-vipio-major")).protectionGrade).toBe("II");
+  expect((await species("canis-lupus")).protectionGrade).toBe("I");
+  expect((await species("cervus-nippon")).protectionGrade).toBeNull();
+});
+
+test("records of a species that becomes protected are obscured", async () => {
+  const ann = await server.signUp();
+  const record = await ann.record({
+    taxonGroup: "bird",
+    speciesId: "pica-serica",
+  });
+
+  expect(await importRows(",까치,Pica serica,조류,II")).toContain(
+    "Records newly obscured: 1",
+  );
+  expect(
+    (await server.guest.get(`/observations/${record.id}`)).body,
+  ).toMatchObject({
+    obscured: true,
+    lat: 35.5,
+    lng: 128.5,
+    regionCode: "48",
+  });
+});
+
+test("a second instance serves the imported list at once", async () => {
+  const other = await startTestServer(server.env);
+  try {
+    const before = await fetch(`${other.url}/species/pack`);
+    await importRows(",들풀,Herba prima,식물,");
+    const after = await fetch(`${other.url}/species/pack`, {
+      headers: { "if-none-match": before.headers.get("etag") },
+    });
+    expect(openSpeciesPack(await after.text()).search("들풀")[0].id).toBe(
+      "herba-prima",
+    );
+  } finally {
+    await other.close();
+  }
+});
+
+test("a fault in the last row leaves the list as it was", async () => {
+  await expect(
+    importRows(",들풀,Herba prima,식물,", ",용,Draco magnus,용류,"),
+  ).rejects.toThrow(/row 3: "용류" is not a group.*Nothing was changed/);
+  expect((await server.guest.get("/species/herba-prima")).status).toBe(404);
+});
+
+test("a later release's starter list mends its own rows and leaves imported ones", async () => {
+  const { db } = server.services;
+  await importRows(
+    "120009990001,큰박새,Parus cinereus,조류,",
+    "120009990002,참새,Passer novus,조류,",
+  );
+  await db
+    .updateTable("species")
+    .set({ koreanName: "깟치" })
+    .where("id", "=", "pica-serica")
+    .execute();
+  await db
+    .updateTable("speciesList")
+    .set({ starterVersion: "earlier" })
+    .execute();
+
+  await seedSpecies(db);
+  expect((await species("pica-serica")).koreanName).toBe("까치");
+  expect((await species("parus-cinereus")).koreanName).toBe("큰박새");
+  expect((await species("passer-montanus")).scientificName).toBe(
+    "Passer novus",
+  );
+  expect(openSpeciesPack(await (await fetchPack()).text()).size).toBe(
+    starterList.length,
+  );
+});
+
+(hasReference ? test : test.skip)(
+  "the whole list in REFERENCE_DATA arrives with its names, numbers and grades",
+  async () => {
+    await importFile(referencePath("species/species.csv"));
+    const stored = await server.services.db
+      .selectFrom("species")
+      .selectAll()
+      .execute();
+    const byName = new Map(stored.map((row) => [row.scientificName, row]));
+
+    const wrong = readReferenceCsv("species/species.csv").filter((row) => {
+      const kept = byName.get(row.scientific_name);
+      return (
+        kept?.koreanName !== row.korean_name ||
+        String(kept.externalTsn ?? "") !== row.ktsn ||
+        (row.endangered && kept.protectionGrade !== row.endangered)
+      );
+    });
+    expect(wrong.map((row) => row.scientific_name)).toEqual([]);
+    expect((await species("hypsipetes-amaurotis")).externalTsn).toEqual(
+      expect.any(Number),
+    );
+  },
+);
