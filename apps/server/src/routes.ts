@@ -9,8 +9,8 @@ import { browseRoutes, observationRoutes } from "./observations";
 import { regionRoutes } from "./regions";
 import type { Services } from "./services";
 import { shareRoutes } from "./share";
-import { suggestionRoutes } from "./suggestions";
 import { speciesRoutes } from "./species";
+import { suggestionRoutes } from "./suggestions";
 import { weatherRoutes } from "./weather";
 
 export async function addRoutes(app: Api, services: Services): Promise<void> {

@@ -187,7 +187,7 @@ test("a later release's starter list mends its own rows and leaves imported ones
     const wrong = readReferenceCsv("species/species.csv").filter((row) => {
       const kept = byName.get(row.scientific_name);
       return (
-        kept?.koreanName !== row.korean_name ||
+        kept?.koreanName !== row.korean_name.trim() ||
         String(kept.externalTsn ?? "") !== row.ktsn ||
         (row.endangered && kept.protectionGrade !== row.endangered)
       );
