@@ -1,3 +1,43 @@
-export function ObserverScreen() {
-  return null;
+import { localMonthOf } from "@deulpan/domain";
+import { useTranslation } from "react-i18next";
+import { Notice } from "../components/feedback";
+import { Band } from "../components/layout";
+import { PersonHeader, RecordQueryList } from "../components/records";
+import type { ScreenProps } from "../constants";
+import { useAppSelector, useFormats } from "../hooks";
+import { isGone, useObserverQuery } from "../store/recordEndpoints";
+import { findSeenPerson } from "../store/seenRecords";
+import { failureOf } from "../store/serverApi";
+
+export function ObserverScreen({ route }: ScreenProps<"Observer">) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { id } = route.params;
+  const { currentData: user, error } = useObserverQuery(id, {
+    refetchOnMountOrArgChange: true,
+  });
+  const seen = useAppSelector((state) => findSeenPerson(state.seenRecords, id));
+
+  if (isGone(failureOf(error)))
+    return <Notice icon="person-outline" message={t("records.observerGone")} />;
+
+  const person = user ?? seen;
+  const facts = user && [
+    t("common.records", { count: user.recordCount }),
+    t("records.joined", { month: formats.month(localMonthOf(user.createdAt)) }),
+  ];
+  return (
+    <RecordQueryList
+      filter={{ observer: id }}
+      header={
+        <>
+          {person && <PersonHeader person={person} facts={facts ?? []} />}
+          <Band title={t("records.publicBand")} />
+        </>
+      }
+      empty={
+        <Notice icon="leaf-outline" message={t("records.observerEmpty")} />
+      }
+    />
+  );
 }

@@ -15,3 +15,12 @@ export const selectOwnById = createSelector(
   (records): ReadonlyMap<string, NotebookRecord> =>
     new Map(records.map((record) => [record.id, record])),
 );
+
+/** Drafts and records with a waiting edit. Those that failed come first: they may need the observer. */
+export const selectUnsent = createSelector(selectOwnRecords, (records) => {
+  const unsent = records.filter(({ syncState }) => syncState !== "synced");
+  return [
+    ...unsent.filter(({ syncState }) => syncState === "failed"),
+    ...unsent.filter(({ syncState }) => syncState !== "failed"),
+  ];
+});

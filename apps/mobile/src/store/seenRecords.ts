@@ -1,4 +1,4 @@
-import type { Observation } from "@deulpan/domain";
+import type { Observation, Person } from "@deulpan/domain";
 import { createAction, type Action } from "@reduxjs/toolkit";
 import { signedOut } from "./session";
 
@@ -37,6 +37,14 @@ export function findSeen(
   id: string,
 ): SeenRecord | undefined {
   return chunks[chunkOf(id)].find(({ record }) => record.id === id);
+}
+
+export function findSeenPerson(
+  { chunks }: SeenRecords,
+  id: string,
+): Person | undefined {
+  return chunks.flat().find(({ record }) => record.ownerId === id)?.record
+    .owner;
 }
 
 export function isUnexpired({ seenAt }: SeenRecord): boolean {

@@ -37,6 +37,7 @@ export function Photo({ media, size, fit = "cover", onSettled }: PhotoProps) {
           key={index}
           source={source}
           recyclingKey={media.id}
+          size={size}
           fit={fit}
           onSettled={index === layers.length - 1 ? onSettled : undefined}
         />
@@ -45,12 +46,12 @@ export function Photo({ media, size, fit = "cover", onSettled }: PhotoProps) {
   );
 }
 
-type LayerProps = Pick<PhotoProps, "fit" | "onSettled"> & {
+type LayerProps = Pick<PhotoProps, "size" | "fit" | "onSettled"> & {
   source: PhotoSource;
   recyclingKey: string;
 };
 
-function Layer({ source, recyclingKey, fit, onSettled }: LayerProps) {
+function Layer({ source, recyclingKey, size, fit, onSettled }: LayerProps) {
   const online = useOnline();
   const fileUri = useFileUri("fileName" in source ? source.fileName : null);
   const image =
@@ -67,6 +68,7 @@ function Layer({ source, recyclingKey, fit, onSettled }: LayerProps) {
       testID="photo"
       source={image}
       contentFit={fit}
+      allowDownscaling={size !== "zoom"}
       recyclingKey={recyclingKey}
       cachePolicy={"url" in source ? "memory-disk" : "memory"}
       onLoad={() => {

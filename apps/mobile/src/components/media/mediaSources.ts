@@ -8,8 +8,8 @@ export type ShownMedia = Pick<
 > &
   Partial<NotebookMedia>;
 
-/** `small` is for lines and grids, `row` for the feed, `full` for the detail page. */
-export type PhotoSize = "small" | "row" | "full";
+/** `small` is for lines and grids, `row` for the feed, `full` for the detail page, and `zoom` keeps every pixel. */
+export type PhotoSize = "small" | "row" | "full" | "zoom";
 
 export type PhotoSource =
   | { fileName: string }

@@ -1,9 +1,4 @@
 import {
-  FlashList,
-  type FlashListProps,
-  type FlashListRef,
-} from "@shopify/flash-list";
-import {
   useEffect,
   useImperativeHandle,
   useRef,
@@ -17,38 +12,35 @@ import { space } from "../../constants";
 import type { RecordPages } from "../../hooks/records/useRecordPages";
 import { Button } from "../base";
 import { FailureNotice, LoadingNotice, showToast } from "../feedback";
+import { RowList, type ListRow, type RowListHandle } from "./RowList";
 import { StaleNotice } from "./StaleNotice";
 
 const SCROLLED_PT = 120;
 
 export type PagedListHandle = { scrollToTop(): void; refresh(): void };
 
-type PagedListProps<Item> = Pick<
-  FlashListProps<Item>,
-  "data" | "renderItem" | "keyExtractor" | "getItemType"
-> & {
+type PagedListProps = {
+  rows: ListRow[];
   pages: RecordPages;
   header?: ReactElement;
   /** Shown once the server has said that there is nothing. */
   empty: ReactElement | null;
-  /** Room under the last row, for whatever floats there. */
   bottomInset: number;
   onRefresh?: () => void;
   ref?: Ref<PagedListHandle>;
 };
 
 /** Rows read page by page, with every state that such a list can be in. */
-export function PagedList<Item>({
+export function PagedList({
   pages,
   header,
   empty,
-  bottomInset,
   onRefresh,
   ref,
-  ...rows
-}: PagedListProps<Item>) {
+  ...rest
+}: PagedListProps) {
   const { t } = useTranslation();
-  const list = useRef<FlashListRef<Item>>(null);
+  const list = useRef<RowListHandle>(null);
   const [refreshing, setRefreshing] = useState(false);
 
   function scrollToTop(): void {
@@ -83,14 +75,11 @@ export function PagedList<Item>({
         <StaleNotice since={pages.staleSince} onRetry={refresh} />
       )}
       <View style={styles.fill}>
-        <FlashList
-          {...rows}
+        <RowList
+          {...rest}
           ref={list}
-          testID="record-list"
           ListHeaderComponent={header}
           ListFooterComponent={footer()}
-          contentContainerStyle={{ paddingBottom: bottomInset }}
-          keyboardShouldPersistTaps="handled"
           refreshing={refreshing}
           onRefresh={refresh}
           onEndReached={pages.loadMore}

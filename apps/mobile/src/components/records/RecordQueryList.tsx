@@ -28,16 +28,16 @@ export function RecordQueryList({
 }: RecordQueryListProps) {
   const pages = useRecordPages({ filter, sort });
   const { bottom } = useSafeAreaInsets();
-  return (
-    <PagedList
-      {...rest}
-      pages={pages}
-      bottomInset={bottom}
-      data={pages.records}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <RecordLine record={item} onOpen={onOpen} action={rowAction?.(item)} />
-      )}
-    />
-  );
+  const rows = (pages.records ?? []).map((record) => ({
+    key: record.id,
+    type: "line",
+    render: () => (
+      <RecordLine
+        record={record}
+        onOpen={onOpen}
+        action={rowAction?.(record)}
+      />
+    ),
+  }));
+  return <PagedList {...rest} pages={pages} rows={rows} bottomInset={bottom} />;
 }

@@ -1,6 +1,7 @@
 export { account } from "./account";
 export { common } from "./common";
 export { player } from "./player";
+export { recordDetail } from "./recordDetail";
 export { records } from "./records";
 export { discussion } from "./discussion";
 export { missions } from "./missions";
@@ -9,4 +10,5 @@ export { refusals } from "./refusals";
 export { screens } from "./screens";
 export { settings } from "./settings";
 export { species } from "./species";
+export { sync } from "./sync";
 export { terms } from "./terms";

@@ -1,0 +1,98 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { space } from "../../constants";
+import { useFormats, useTheme } from "../../hooks";
+import type { ShownRecord } from "../../store/ownRecords";
+import { Avatar, Icon, Text, Touchable } from "../base";
+import { Column, Row, Separator } from "../layout";
+import { MediaMosaic } from "../media";
+import {
+  RecordLink,
+  RecordMarks,
+  SpeciesHeadline,
+  useOpenObserver,
+} from "../records";
+import { GroupLabel } from "../species";
+import { DeliveryLine, UnsentMenuButton } from "../sync";
+
+type FeedRowProps = {
+  record: ShownRecord;
+  /** Adds the record's menu and where it stands. */
+  unsent?: boolean;
+};
+
+export const FeedRow = memo(function FeedRow({ record, unsent }: FeedRowProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const formats = useFormats();
+  const openObserver = useOpenObserver();
+  const { id, owner, note } = record;
+  return (
+    <View style={{ backgroundColor: colors.row }}>
+      <Row gap="xs" style={styles.top}>
+        <Touchable
+          role="link"
+          label={t("records.recordsBy", { name: owner.displayName })}
+          onPress={() => openObserver(owner.id)}
+          style={styles.observer}
+        >
+          <Avatar person={owner} />
+          <Column style={styles.shrink}>
+            <Text variant="strong" numberOfLines={1}>
+              {owner.displayName}
+            </Text>
+            <Text color="label" numberOfLines={1}>
+              {formats.place(record)}
+            </Text>
+          </Column>
+        </Touchable>
+        {unsent && <UnsentMenuButton id={id} />}
+      </Row>
+      {unsent && <DeliveryLine id={id} />}
+      <RecordLink record={record}>
+        <Column gap="xs" style={styles.words}>
+          <Row style={styles.headline}>
+            <SpeciesHeadline record={record} />
+            <Text color="label">{formats.observedDate(record.observedAt)}</Text>
+          </Row>
+          <Row gap="xs" wrap>
+            <RecordMarks record={record} />
+            <GroupLabel group={record.taxonGroup} />
+            <Text variant="caption" color="label">
+              · {t(`terms.habitat.${record.habitat}`)}
+            </Text>
+            {record.idStatus === "confirmed" && (
+              <>
+                <Icon name="checkmark-circle-outline" size={14} color="named" />
+                <Text variant="caption" color="named">
+                  {t("terms.idStatus.confirmed")}
+                </Text>
+              </>
+            )}
+          </Row>
+          {note !== "" && <Text numberOfLines={2}>{note}</Text>}
+        </Column>
+        <MediaMosaic media={record.media} />
+      </RecordLink>
+      <Separator thick />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  top: {
+    justifyContent: "space-between",
+    paddingTop: space.md,
+    paddingHorizontal: space.md,
+  },
+  observer: {
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+  },
+  shrink: { flexShrink: 1 },
+  words: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  headline: { justifyContent: "space-between" },
+});

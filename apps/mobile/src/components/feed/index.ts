@@ -1,0 +1,2 @@
+export * from "./Feed";
+export * from "./NearbyFeed";

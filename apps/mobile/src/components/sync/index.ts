@@ -1,0 +1,5 @@
+export * from "./DeleteRecordSheet";
+export * from "./DeliveryLine";
+export * from "./StatusStrip";
+export * from "./UnsentMenu";
+export * from "./unsentRows";

@@ -1,0 +1,53 @@
+const en = {
+  gone: "This record was deleted or is private",
+  item: "{{kind}} {{position}} of {{total}}",
+  enlarge: "Enlarge photo",
+  previous: "Previous photo",
+  next: "Next photo",
+  notCached: {
+    photo: "The full photo is not on this device. Connect to see it.",
+    video: "This video is not on this device. Connect to play it.",
+    audio: "This sound is not on this device. Connect to play it.",
+  },
+  aboutSpecies: "About {{name}}",
+  idStatus: "Identification",
+  sync: "Sync",
+  noWeather: "Not recorded",
+  sample: "Sample reading, not measured",
+  accuracy: "±{{metres, number}} m",
+  obscuredForOthers:
+    "To protect this species, its place is shown only to within about 20 km.",
+  obscuredForOwner:
+    "To protect this species, others see its place only to within about 20 km.",
+  tagRefused: "Not added to {{title}}: {{reason}}",
+  someMission: "a mission",
+  // It names no place: the owner sees the true one of a protected species.
+  shareText: "{{name}}, recorded by {{observer}} on {{date}}",
+};
+
+const ko: typeof en = {
+  gone: "삭제되었거나 비공개인 기록입니다",
+  item: "{{kind}} {{position}}/{{total}}",
+  enlarge: "사진 크게 보기",
+  previous: "이전 사진",
+  next: "다음 사진",
+  notCached: {
+    photo: "원본 사진이 기기에 없습니다. 연결되면 볼 수 있습니다.",
+    video: "영상이 기기에 없습니다. 연결되면 재생할 수 있습니다.",
+    audio: "소리가 기기에 없습니다. 연결되면 재생할 수 있습니다.",
+  },
+  aboutSpecies: "{{name}} 종 정보",
+  idStatus: "동정",
+  sync: "동기화",
+  noWeather: "기록하지 않음",
+  sample: "실제 관측값이 아닌 예시입니다",
+  accuracy: "±{{metres, number}} m",
+  obscuredForOthers: "보호종이어서 위치를 약 20 km 범위로만 보여 줍니다.",
+  obscuredForOwner:
+    "보호종이어서 다른 사람에게는 위치를 약 20 km 범위로만 보여 줍니다.",
+  tagRefused: "{{title}}에 넣지 못했습니다: {{reason}}",
+  someMission: "미션",
+  shareText: "{{observer}} 님이 {{date}}에 기록한 {{name}}",
+};
+
+export const recordDetail = { en, ko };

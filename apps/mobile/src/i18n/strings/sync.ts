@@ -1,0 +1,81 @@
+const en = {
+  offline: "Offline",
+  offlineUnsent_one:
+    "Offline · {{count, number}} record is kept on this device",
+  offlineUnsent_other:
+    "Offline · {{count, number}} records are kept on this device",
+  sending: "Sending {{position, number}} of {{total, number}} · {{bytes}}",
+  bytes: "{{sent}} of {{total}}",
+  retrying: "{{count, number}} not sent · next try at {{time}}",
+  refused_one: "{{count, number}} record needs fixing before it can be sent",
+  refused_other:
+    "{{count, number}} records need fixing before they can be sent",
+  needsWifi: "{{count, number}} with video waiting for Wi-Fi",
+  needsSignIn: "Your session has expired. Tap to sign in",
+  downloading: "Downloading your records",
+  unreadable_one: "{{count, number}} damaged draft cannot be read. It is kept.",
+  unreadable_other:
+    "{{count, number}} damaged drafts cannot be read. They are kept.",
+  unsentBand: "Not sent yet ({{count, number}})",
+  showAll: "Show all {{count, number}}",
+  showFewer: "Show fewer",
+  menu: "Edit or delete",
+  fix: "Fix",
+  delivery: {
+    offline: "Will be sent when you are back online",
+    waiting: "Waiting its turn",
+    needsWifi: "The video waits for Wi-Fi",
+    needsSignIn: "Will be sent after you sign in",
+    retrying: "Could not be sent. Next try at {{time}}",
+    refused: "Not accepted: {{reason}}",
+  },
+  fileVanished: "A file is no longer on this device",
+  remedyFile: "Edit the record and remove that file.",
+  remedyFields: "Edit the record and check: {{fields}}.",
+  remedy: "Edit the record, or try again.",
+  deleteTitle: "Delete this record?",
+  deleteSynced: "Its media, comments and name suggestions are deleted with it.",
+  deleteUnsent: "It has not been sent, so this is its only copy.",
+  deleted: "Record deleted",
+};
+
+const ko: typeof en = {
+  offline: "오프라인",
+  offlineUnsent_one: "오프라인 · {{count, number}}건을 기기에 보관 중",
+  offlineUnsent_other: "오프라인 · {{count, number}}건을 기기에 보관 중",
+  sending:
+    "{{total, number}}건 중 {{position, number}}번째 보내는 중 · {{bytes}}",
+  bytes: "{{sent}} / {{total}}",
+  retrying: "{{count, number}}건 전송 실패 · {{time}}에 다시 시도",
+  refused_one: "{{count, number}}건은 고친 뒤에 보낼 수 있습니다",
+  refused_other: "{{count, number}}건은 고친 뒤에 보낼 수 있습니다",
+  needsWifi: "영상이 있는 {{count, number}}건이 Wi-Fi를 기다리는 중",
+  needsSignIn: "로그인이 만료되었습니다. 눌러서 로그인하세요",
+  downloading: "내 기록을 내려받는 중",
+  unreadable_one: "손상되어 읽지 못한 임시 기록 {{count, number}}건을 보관 중",
+  unreadable_other:
+    "손상되어 읽지 못한 임시 기록 {{count, number}}건을 보관 중",
+  unsentBand: "아직 보내지 않은 기록 ({{count, number}})",
+  showAll: "{{count, number}}건 모두 보기",
+  showFewer: "접기",
+  menu: "수정 또는 삭제",
+  fix: "고치기",
+  delivery: {
+    offline: "네트워크에 연결되면 보냅니다",
+    waiting: "차례를 기다리는 중",
+    needsWifi: "Wi-Fi에 연결되면 영상을 보냅니다",
+    needsSignIn: "로그인하면 보냅니다",
+    retrying: "보내지 못했습니다. {{time}}에 다시 시도합니다",
+    refused: "보낼 수 없습니다: {{reason}}",
+  },
+  fileVanished: "파일이 기기에서 사라졌습니다",
+  remedyFile: "기록을 수정해 그 파일을 빼세요.",
+  remedyFields: "기록을 수정해 다음 항목을 확인하세요: {{fields}}",
+  remedy: "기록을 수정하거나 다시 시도하세요.",
+  deleteTitle: "이 기록을 삭제할까요?",
+  deleteSynced: "사진·영상·소리와 댓글, 이름 제안도 함께 삭제됩니다.",
+  deleteUnsent: "아직 보내지 않은 기록이라 삭제하면 되살릴 수 없습니다.",
+  deleted: "기록을 삭제했습니다",
+};
+
+export const sync = { en, ko };

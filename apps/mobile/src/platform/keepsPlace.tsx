@@ -1,0 +1,2 @@
+// On a phone a covered screen keeps its layout, so its lists need nothing.
+export { Fragment as KeepsPlace } from "react";
