@@ -1,4 +1,4 @@
-import { convertHangulToQwerty, getChoseong } from "es-hangul";
+import { convertHangulToQwerty } from "es-hangul";
 
 /**
  * The forms in which a name is searched. Korean is spelt as the keys that type it, so
@@ -19,13 +19,19 @@ export const fit = {
 
 const VOWEL_KEYS = "yuiophjklbnmOP";
 
+// Names share few syllables, and spelling one out is slow.
+const keysBySyllable = new Map<string, string>();
+
 export function nameKeys(koreanName: string, scientificName: string): NameKeys {
-  const hangul = hangulOf(koreanName);
-  return {
-    typed: convertHangulToQwerty(hangul),
-    initials: convertHangulToQwerty(getChoseong(hangul)),
-    latin: latinOf(scientificName),
-  };
+  const keys = { typed: "", initials: "", latin: latinOf(scientificName) };
+  for (const syllable of hangulOf(koreanName)) {
+    const typed =
+      keysBySyllable.get(syllable) ?? convertHangulToQwerty(syllable);
+    keysBySyllable.set(syllable, typed);
+    keys.typed += typed;
+    keys.initials += typed[0];
+  }
+  return keys;
 }
 
 /** Null when the query holds no letters. */
@@ -48,21 +54,23 @@ export function fitAt(query: NameQuery, key: string, position: number): number {
     : fit.start;
 }
 
+// Kept between keystrokes. It grows only with the species in one person's records.
+const keysBySpecies = new Map<string, { koreanName: string; keys: NameKeys }>();
+
 /** The species search's matching, for names that are not in a pack. */
 export function nameMatcher(
   query: string,
 ): (koreanName: string, scientificName: string) => boolean {
   const parsed = parseNameQuery(query);
-  // Many records share a species, and spelling a name out is the slow part.
-  const answers = new Map<string, boolean>();
+  if (!parsed) return () => false;
+  const { key, text } = parsed;
   return (koreanName, scientificName) => {
-    if (!parsed) return false;
-    const names = koreanName + scientificName;
-    const answer =
-      answers.get(names) ??
-      nameKeys(koreanName, scientificName)[parsed.key].includes(parsed.text);
-    answers.set(names, answer);
-    return answer;
+    let known = keysBySpecies.get(scientificName);
+    if (known?.koreanName !== koreanName) {
+      known = { koreanName, keys: nameKeys(koreanName, scientificName) };
+      keysBySpecies.set(scientificName, known);
+    }
+    return known.keys[key].includes(text);
   };
 }
 
