@@ -45,7 +45,7 @@ function project(platform, testMatch) {
         ]),
       ),
       // MSW hides this entry from React Native, but the tests run in Node.
-      "^msw/node$": require.resolve("msw/node"),
+      "^msw/node$": require.resolve("msw/node").replace(/mjs$/, "js"),
     },
     setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
   };

@@ -1,4 +1,5 @@
 export { openNotebook } from "./notebook";
 export * from "./ports";
+export { attachmentSchema } from "./store/change";
 export { CACHE_KEY_PREFIX } from "./store/keys";
 export * from "./types";

@@ -11,6 +11,7 @@ import type { StackParams } from "../constants";
 import { useAccount, useAppSelector, useTheme } from "../hooks";
 import * as screens from "../screens";
 import { linking } from "./linking";
+import { navigationRef, resumeForm } from "./resumeForm";
 import { TabNavigator } from "./TabNavigator";
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -22,7 +23,12 @@ export function Navigation() {
   const welcomed = useAppSelector((state) => state.settings.welcomed);
 
   return (
-    <NavigationContainer theme={theme} linking={linking}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      onReady={resumeForm}
+    >
       <Stack.Navigator
         initialRouteName={welcomed || account ? "Tabs" : "Welcome"}
         screenOptions={({ route, navigation }) => ({

@@ -1,4 +1,4 @@
-// app.config.ts refuses to build for a phone without the setting.
+// A phone's project cannot be generated without the setting: see plugins/withPhoneSettings.js.
 export const serverAddress: string = (
   process.env.EXPO_PUBLIC_API_URL ?? ""
 ).replace(/\/+$/, "");

@@ -2,7 +2,7 @@ import { mediaKinds, observationSchema } from "@deulpan/domain";
 import { z } from "zod";
 import type { Attachment, RecordContent } from "../types";
 
-const attachmentSchema = z.object({
+export const attachmentSchema = z.object({
   id: z.string(),
   kind: z.enum(mediaKinds),
   fileName: z.string(),

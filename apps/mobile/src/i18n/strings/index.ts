@@ -12,3 +12,4 @@ export { settings } from "./settings";
 export { species } from "./species";
 export { sync } from "./sync";
 export { terms } from "./terms";
+export { recordForm } from "./recordForm";

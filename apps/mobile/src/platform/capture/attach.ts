@@ -2,7 +2,7 @@ import { brokenMediaLimit, type Clue, type MediaKind } from "@deulpan/domain";
 import type { Attachment } from "@deulpan/sync";
 import { files } from "../files";
 import { newId } from "../ids";
-import { CaptureError } from "./captureError";
+import { CaptureError, captureProblemOf } from "./captureError";
 import { readMovieTags } from "./movieTags";
 import { readPhotoTags } from "./photoTags";
 import { dropScratch, openScratch } from "./scratch";
@@ -89,10 +89,12 @@ async function readClue(
 
 /**
  * Checks a picked file, reads its place and time, and copies it, resized if it
- * is a photo, into the file store. Rejects with a `CaptureError` that names the cause.
+ * is a photo, into the file store. On a full disk it calls `makeRoom` and tries once more.
+ * Rejects with a `CaptureError` that names the cause.
  */
 export async function attachFile(
   picked: PickedFile,
+  makeRoom?: () => Promise<void>,
 ): Promise<{ attachment: Attachment; clue: Clue }> {
   try {
     const { kind } = picked;
@@ -104,9 +106,16 @@ export async function attachFile(
     const id = newId();
     // Resizing drops the tags, so they are read first.
     const clue = { mediaId: id, kind, ...(await readClue(picked, kind, file)) };
-    const attachment = await (kind === "photo"
-      ? keepPhoto(picked, id)
-      : keepClip(picked, { id, kind, bytes: file.bytes }));
+    const store = (): Promise<Attachment> =>
+      kind === "photo"
+        ? keepPhoto(picked, id)
+        : keepClip(picked, { id, kind, bytes: file.bytes });
+    const attachment = await store().catch(async (error: unknown) => {
+      if (!makeRoom || captureProblemOf(error) !== "storage_failed")
+        throw error;
+      await makeRoom();
+      return store();
+    });
     return { attachment, clue };
   } finally {
     dropScratch(picked.uri);

@@ -1,9 +1,11 @@
 import { Audio } from "expo-av";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { Platform } from "react-native";
 import { CaptureError, type PickedFile } from "../capture";
 
 const TICK_MS = 100;
 const SILENCE_DB = -60;
+const AWAKE_TAG = "recording";
 
 /** `loudness` runs from 0 to 1, and is null where the device does not measure it. */
 export type RecordingProgress = { seconds: number; loudness: number | null };
@@ -36,8 +38,12 @@ export async function startRecording(
     TICK_MS,
   );
 
+  // A screen that locks would interrupt the recording.
+  activateKeepAwakeAsync(AWAKE_TAG).catch(() => {});
+
   return {
     async stop() {
+      deactivateKeepAwake(AWAKE_TAG).catch(() => {});
       try {
         await recording.stopAndUnloadAsync();
       } finally {

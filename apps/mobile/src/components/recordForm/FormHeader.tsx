@@ -1,0 +1,53 @@
+import { usePreventRemove } from "@react-navigation/native";
+import { useEffect, useLayoutEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { useAppNavigation } from "../../hooks";
+import { Button } from "../base";
+import { showToast } from "../feedback";
+
+type FormHeaderProps = {
+  attaching: boolean;
+  saving: boolean;
+  holdsWork: () => boolean;
+  onSave: () => void;
+};
+
+/** Puts Save in the header, and says what becomes of the form when the observer goes back. */
+export function FormHeader({
+  attaching,
+  saving,
+  holdsWork,
+  onSave,
+}: FormHeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () => (
+        <Button
+          kind="plain"
+          label={t("common.save")}
+          disabled={attaching || saving}
+          onPress={onSave}
+        />
+      ),
+    });
+    return () => navigation.setOptions({ headerRight: undefined });
+  }, [navigation, t, attaching, saving, onSave]);
+
+  // A shot exists nowhere else until it has been copied.
+  usePreventRemove(attaching, () =>
+    showToast(t("recordForm.stillAttaching"), "error"),
+  );
+
+  useEffect(
+    () =>
+      navigation.addListener("beforeRemove", () => {
+        if (!attaching && holdsWork()) showToast(t("recordForm.keptForLater"));
+      }),
+    [navigation, t, attaching, holdsWork],
+  );
+
+  return null;
+}

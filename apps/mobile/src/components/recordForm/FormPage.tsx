@@ -1,0 +1,191 @@
+import type { NotebookRecord } from "@deulpan/sync";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { space } from "../../constants";
+import { useAttachments } from "../../hooks/recordForm/useAttachments";
+import { useAutosave } from "../../hooks/recordForm/useAutosave";
+import { useFormMissions } from "../../hooks/recordForm/useFormMissions";
+import {
+  changeValues,
+  useRecordForm,
+} from "../../hooks/recordForm/useFormValues";
+import { useRefusal } from "../../hooks/recordForm/useRefusal";
+import { useReveal } from "../../hooks/recordForm/useReveal";
+import { useSaveRecord } from "../../hooks/recordForm/useSaveRecord";
+import { useShownMedia } from "../../hooks/recordForm/useShownMedia";
+import type { FormValues } from "../../store/recordForm";
+import { Button, Text, Touchable } from "../base";
+import { ConfirmSheet } from "../feedback";
+import { FormTextField } from "../forms";
+import { Column, ScrollPage } from "../layout";
+import { MissionTagField } from "../missions";
+import { FormBanner } from "./FormBanner";
+import { FormHeader } from "./FormHeader";
+import { MediaField } from "./MediaField";
+import { GroupField, HabitatField, SpeciesField } from "./OrganismFields";
+import { PlaceField } from "./PlaceField";
+import { TimeField } from "./TimeField";
+import { VisibilityField } from "./VisibilityField";
+import { WeatherField } from "./WeatherField";
+
+export type FormPageProps = {
+  /** The record being edited. */
+  record?: NotebookRecord;
+  /** It came back from the autosave. */
+  restored: boolean;
+  onSaved: (values: FormValues) => void;
+  onSavedForNext: (values: FormValues) => void;
+  onDiscarded: (then: "startOver" | "leave") => void;
+};
+
+export function FormPage({
+  record,
+  restored,
+  onSaved,
+  onSavedForNext,
+  onDiscarded,
+}: FormPageProps) {
+  const { t } = useTranslation();
+  const form = useRecordForm();
+  const autosave = useAutosave(restored);
+  const attachments = useAttachments(autosave.storeNow);
+  const { media, vanishedIds, anyVanished } = useShownMedia(record);
+  const missions = useFormMissions();
+  const refusal = useRefusal(record?.id);
+  const { page, content, anchor, reveal } = useReveal();
+  const save = useSaveRecord({
+    missions: missions.tags,
+    anyVanished,
+    autosave,
+    onInvalid: reveal,
+  });
+  const [discarding, setDiscarding] = useState<"startOver" | "leave">();
+
+  const attaching = attachments.pending > 0;
+  const faults = Object.fromEntries([
+    ...(refusal?.mediaId ? [[refusal.mediaId, refusal.reason]] : []),
+    ...vanishedIds.map((id) => [id, t("recordForm.vanished")]),
+  ]);
+  const failure =
+    save.error ?? (autosave.failed && t("recordForm.autosaveFailed"));
+
+  return (
+    <>
+      <FormHeader
+        attaching={attaching}
+        saving={save.busy}
+        holdsWork={() => !autosave.failed && autosave.holdsWork()}
+        onSave={() => save.run(onSaved)}
+      />
+      {failure && <FormBanner failed message={failure} />}
+      <ScrollPage ref={page}>
+        <View ref={content} collapsable={false}>
+          {refusal && (
+            <FormBanner
+              failed
+              message={t("recordForm.refused", {
+                reason: [refusal.reason, ...refusal.labels].join(" · "),
+              })}
+            />
+          )}
+          {restored && (
+            <FormBanner message={t("recordForm.restored")}>
+              <Touchable
+                label={t("recordForm.startOver")}
+                onPress={() => setDiscarding("startOver")}
+              >
+                <Text
+                  variant="strong"
+                  color="onBand"
+                  style={{ textDecorationLine: "underline" }}
+                >
+                  {t("recordForm.startOver")}
+                </Text>
+              </Touchable>
+            </FormBanner>
+          )}
+          <Column padded gap="lg">
+            <View ref={anchor("media")} collapsable={false}>
+              <MediaField
+                media={media}
+                faults={faults}
+                attachments={attachments}
+              />
+            </View>
+            <View
+              ref={anchor("taxonGroup", "habitat")}
+              collapsable={false}
+              style={{ gap: space.lg }}
+            >
+              <GroupField />
+              <HabitatField />
+            </View>
+            <SpeciesField />
+            <View
+              ref={anchor("pin", "time", "tempC")}
+              collapsable={false}
+              style={{ gap: space.lg }}
+            >
+              <PlaceField />
+              <TimeField />
+              <WeatherField />
+            </View>
+            <View
+              ref={anchor("count", "note")}
+              collapsable={false}
+              style={{ gap: space.lg }}
+            >
+              <FormTextField
+                control={form.control}
+                name="count"
+                label={t("terms.field.count")}
+                keyboardType="number-pad"
+                selectTextOnFocus
+              />
+              <FormTextField
+                control={form.control}
+                name="note"
+                label={t("terms.field.note")}
+                multiline
+              />
+            </View>
+            <MissionTagField
+              choice={missions}
+              onChange={(chosen) => changeValues(form, { missions: chosen })}
+            />
+            <VisibilityField />
+            <Column gap="sm">
+              {!record && (
+                <Button
+                  kind="outlined"
+                  label={t("recordForm.saveAndNext")}
+                  disabled={attaching || save.busy}
+                  onPress={() => save.run(onSavedForNext)}
+                />
+              )}
+              <Button
+                danger
+                kind="plain"
+                label={t("common.discard")}
+                disabled={attaching}
+                onPress={() => setDiscarding("leave")}
+              />
+            </Column>
+          </Column>
+        </View>
+      </ScrollPage>
+      {discarding && (
+        <ConfirmSheet
+          title={t(record ? "common.discardTitle" : "recordForm.discardTitle")}
+          message={t("recordForm.discardMessage")}
+          confirmLabel={t("common.discard")}
+          onConfirm={() =>
+            autosave.discard().then(() => onDiscarded(discarding))
+          }
+          onClose={() => setDiscarding(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,104 @@
+import { isInKorea, type Spot } from "@deulpan/domain";
+import { regionAt } from "@deulpan/regions";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useAppSelector, useFormats } from "../../hooks";
+import {
+  changeValues,
+  useFormError,
+  useFormValue,
+  useProvenance,
+  useRecordForm,
+} from "../../hooks/recordForm/useFormValues";
+import { useLivePosition } from "../../hooks/recordForm/useLivePosition";
+import { provenanceNow } from "../../store/recordForm";
+import { Button, Icon, Text } from "../base";
+import { ButtonField } from "../forms";
+import { Column, Row } from "../layout";
+import { PinPicker } from "../map";
+
+export function PlaceField() {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const form = useRecordForm();
+  const editing = useFormValue("editing");
+  const error = useFormError("pin");
+  const { spot, placeSource } = useProvenance();
+  const { here, denied } = useLivePosition();
+  const lastPlace = useAppSelector(
+    (state) => state.notebook.records[0] ?? null,
+  );
+  const [picking, setPicking] = useState(false);
+
+  const { getValues } = form;
+  useEffect(() => {
+    if (denied && !provenanceNow(getValues()).spot) setPicking(true);
+  }, [denied, getValues]);
+
+  function pin({ lat, lng, accuracyM }: Spot): void {
+    changeValues(form, { pin: { lat, lng, accuracyM } });
+  }
+
+  function describe(found: Spot): string {
+    const regionCode = regionAt(found);
+    const degrees = `${found.lat.toFixed(5)}, ${found.lng.toFixed(5)}`;
+    return regionCode ? `${formats.region(regionCode)}\n${degrees}` : degrees;
+  }
+
+  function hint(): string | undefined {
+    if (!spot) return t(`recordForm.place.${denied ? "denied" : placeSource}`);
+    const accuracy =
+      spot.accuracyM !== null &&
+      `±${formats.number(Math.round(spot.accuracyM))} m`;
+    const source = !editing && t(`recordForm.place.${placeSource}`);
+    return [source, accuracy].filter(Boolean).join(" · ") || undefined;
+  }
+
+  return (
+    <Column gap="xs">
+      <ButtonField
+        required
+        label={t("terms.field.place")}
+        icon="location-outline"
+        value={spot && describe(spot)}
+        placeholder={t("recordForm.place.choose")}
+        hint={hint()}
+        error={error}
+        onPress={() => setPicking(true)}
+        onClear={
+          placeSource === "observer" && !editing
+            ? () => changeValues(form, { pin: null })
+            : undefined
+        }
+      />
+      {spot && !isInKorea(spot) && (
+        <Row gap="xs">
+          <Icon name="warning-outline" size={16} color="warning" />
+          <Text role="alert" variant="strong" color="warning">
+            {t("recordForm.place.outside")}
+          </Text>
+        </Row>
+      )}
+      {placeSource === "needsPin" && here && (
+        <Button
+          kind="outlined"
+          icon="locate-outline"
+          label={t("recordForm.place.useHere")}
+          onPress={() => pin(here)}
+        />
+      )}
+      {picking && (
+        <PinPicker
+          value={spot}
+          lastPlace={lastPlace}
+          onPick={(point) => {
+            // Confirming the place as it stands keeps its accuracy.
+            const unmoved = point.lat === spot?.lat && point.lng === spot.lng;
+            pin(unmoved ? spot : { ...point, accuracyM: null });
+          }}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Column>
+  );
+}

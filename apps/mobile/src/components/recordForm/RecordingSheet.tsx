@@ -1,0 +1,55 @@
+import { limits } from "@deulpan/domain";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { space } from "../../constants";
+import { useTheme } from "../../hooks";
+import type { RecordingProgress } from "../../platform/playback";
+import { Button, Icon, Text } from "../base";
+import { Sheet } from "../feedback";
+import { Column, Row } from "../layout";
+import { clipTime } from "../media";
+
+type RecordingSheetProps = { progress: RecordingProgress; onStop: () => void };
+
+/** Closing it by any means keeps the sound: a call cannot be recorded again, and Remove is one tap. */
+export function RecordingSheet({
+  progress: { seconds, loudness },
+  onStop,
+}: RecordingSheetProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <Sheet title={t("recordForm.recording")} onClose={onStop}>
+      <Column padded gap="lg">
+        <Row style={styles.clock}>
+          <Icon name="mic-outline" size={32} color="error" />
+          <Text role="timer" variant="title" style={styles.digits}>
+            {clipTime(Math.floor(seconds))} /{" "}
+            {clipTime(limits.clipSeconds.audio)}
+          </Text>
+        </Row>
+        {loudness !== null && (
+          <View aria-hidden style={{ backgroundColor: colors.placeholder }}>
+            <View
+              style={{
+                height: space.sm,
+                width: `${100 * loudness}%`,
+                backgroundColor: colors.accent,
+              }}
+            />
+          </View>
+        )}
+        <Button
+          icon="stop-outline"
+          label={t("recordForm.stopRecording")}
+          onPress={onStop}
+        />
+      </Column>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  clock: { justifyContent: "center", paddingVertical: space.lg },
+  digits: { fontVariant: ["tabular-nums"] },
+});

@@ -1,0 +1,64 @@
+import { useCallback, useEffect, useRef, useState } from "react";
+import {
+  discardForm,
+  holdsWork,
+  markFormOpen,
+  storeForm,
+} from "../../store/recordForm";
+import { useRecordForm } from "./useFormValues";
+
+export type Autosave = {
+  failed: boolean;
+  /** Stores even a blank form: Android may kill the app behind the camera. */
+  storeNow(): Promise<void>;
+  /** Deletes the stored form and the files that only it uses, and stores no more. */
+  discard(): Promise<void>;
+  /** Whether leaving now leaves unsaved work behind. */
+  holdsWork(): boolean;
+};
+
+/** Stores the form at every change, from the observer's first entry on. */
+export function useAutosave(restored: boolean): Autosave {
+  const { getValues, subscribe } = useRecordForm();
+  const [failed, setFailed] = useState(false);
+  const stored = useRef(restored);
+  const ended = useRef(false);
+
+  const storeNow = useCallback(async () => {
+    if (ended.current) return;
+    stored.current = true;
+    await storeForm(getValues()).then(
+      () => setFailed(false),
+      () => setFailed(true),
+    );
+  }, [getValues]);
+
+  useEffect(() => {
+    const markClosed = markFormOpen(getValues());
+    const unsubscribe = subscribe({
+      formState: { values: true },
+      callback() {
+        if (stored.current || holdsWork(getValues())) void storeNow();
+      },
+    });
+    return () => {
+      unsubscribe();
+      markClosed();
+      if (stored.current && !ended.current && !holdsWork(getValues()))
+        discardForm(getValues()).catch(() => {});
+    };
+  }, [getValues, subscribe, storeNow]);
+
+  return {
+    failed,
+    storeNow,
+    async discard() {
+      ended.current = true;
+      await discardForm(getValues()).catch((error: unknown) => {
+        ended.current = false;
+        throw error;
+      });
+    },
+    holdsWork: () => !ended.current && holdsWork(getValues()),
+  };
+}

@@ -1,0 +1,50 @@
+import type { Provenance } from "@deulpan/domain";
+import type { RecordContent } from "@deulpan/sync";
+import {
+  useFormContext,
+  useFormState,
+  useWatch,
+  type UseFormReturn,
+} from "react-hook-form";
+import { provenanceNow, type FormValues } from "../../store/recordForm";
+import { useFormats } from "../useFormats";
+
+export type RecordFormHandle = UseFormReturn<
+  FormValues,
+  unknown,
+  RecordContent
+>;
+
+export function useRecordForm(): RecordFormHandle {
+  return useFormContext<FormValues, unknown, RecordContent>();
+}
+
+export function changeValues(
+  form: Pick<RecordFormHandle, "setValue">,
+  changes: Partial<FormValues>,
+): void {
+  for (const [name, value] of Object.entries(changes))
+    form.setValue(name as keyof FormValues, value);
+}
+
+/** Watches one value, so that typing in one field draws no other again. */
+export function useFormValue<Name extends keyof FormValues>(
+  name: Name,
+): FormValues[Name] {
+  return useWatch<FormValues>({ name }) as FormValues[Name];
+}
+
+export function useFormError(name: keyof FormValues): string | undefined {
+  const formats = useFormats();
+  const problem = useFormState<FormValues>({ name }).errors[name]?.message;
+  return problem && formats.problem(problem);
+}
+
+export function useProvenance(): Provenance {
+  return provenanceNow({
+    clues: useFormValue("clues"),
+    fix: useFormValue("fix"),
+    pin: useFormValue("pin"),
+    time: useFormValue("time"),
+  });
+}

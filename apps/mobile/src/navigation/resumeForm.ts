@@ -1,0 +1,13 @@
+import { createNavigationContainerRef } from "@react-navigation/native";
+import type { StackParams } from "../constants";
+import { interruptedForm } from "../store/recordForm";
+
+export const navigationRef = createNavigationContainerRef<StackParams>();
+
+/** Reopens the form that the app was killed with, unless a link has led elsewhere. */
+export async function resumeForm(): Promise<void> {
+  // If it cannot be read now, the next tap on + offers it.
+  const route = await interruptedForm().catch(() => null);
+  if (route && navigationRef.getCurrentRoute()?.name === "Home")
+    navigationRef.navigate("RecordForm", route);
+}

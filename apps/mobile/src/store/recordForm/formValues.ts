@@ -1,0 +1,146 @@
+import {
+  clueSchema,
+  habitats,
+  observationSchema,
+  positionFixSchema,
+  provenanceOf,
+  speciesNameSchema,
+  spotSchema,
+  taxonGroups,
+  visibilities,
+  weatherConditions,
+  weatherSources,
+  type Evidence,
+  type PhoneClock,
+  type Point,
+  type Provenance,
+} from "@deulpan/domain";
+import { attachmentSchema, type NotebookRecord } from "@deulpan/sync";
+import { dequal } from "dequal/lite";
+import { z } from "zod";
+import { newId } from "../../platform/ids";
+
+const HOUR_MS = 3_600_000;
+
+/** What the observer can change. Shapes only: the rules are checked at Save. */
+const entriesSchema = z.object({
+  /** New attachments, and by id the media that the record already has. */
+  media: z.array(z.union([attachmentSchema, z.object({ id: z.string() })])),
+  taxonGroup: z.enum(taxonGroups).nullable(),
+  habitat: z.enum(habitats).nullable(),
+  species: speciesNameSchema.nullable(),
+  pin: spotSchema.nullable(),
+  time: z.string().nullable(),
+  weatherCondition: z.enum(weatherConditions).nullable(),
+  tempC: z.string(),
+  weatherSource: z.enum(weatherSources).nullable(),
+  count: z.string(),
+  note: z.string(),
+  missions: observationSchema.shape.missions,
+  visibility: z.enum(visibilities),
+});
+export type FormEntries = z.infer<typeof entriesSchema>;
+
+/** The form as it is autosaved. */
+export const formValuesSchema = entriesSchema.extend({
+  version: z.literal(1),
+  id: z.string(),
+  editing: z.boolean(),
+  /** What the form opened with, which an edit is measured against. */
+  opening: entriesSchema,
+  clues: z.array(clueSchema),
+  fix: positionFixSchema.nullable(),
+  /** The place and hour that the weather was looked up for. */
+  weatherKey: z.string().nullable(),
+  /** Every file that this form attached, removed ones too, so that all go with it. */
+  fileNames: z.array(z.string()),
+});
+export type FormValues = z.infer<typeof formValuesSchema>;
+
+export const NO_WEATHER = {
+  weatherCondition: null,
+  tempC: "",
+  weatherSource: null,
+} as const;
+
+export function phoneClock(): PhoneClock {
+  return {
+    now: Date.now(),
+    offsetAt: (epochMs) => -new Date(epochMs).getTimezoneOffset(),
+  };
+}
+
+export function provenanceNow(evidence: Evidence): Provenance {
+  return provenanceOf(evidence, phoneClock());
+}
+
+/** One reading serves an hour, and about a kilometre. */
+export function weatherKeyOf({ lat, lng }: Point, observedAt: string): string {
+  const hour = Math.floor(Date.parse(observedAt) / HOUR_MS);
+  return `${lat.toFixed(2)},${lng.toFixed(2)},${hour}`;
+}
+
+function openedWith(opening: FormEntries): FormValues {
+  return {
+    ...opening,
+    version: 1,
+    id: newId(),
+    editing: false,
+    opening,
+    clues: [],
+    fix: null,
+    weatherKey: null,
+    fileNames: [],
+  };
+}
+
+/** After "Save and next", `previous` is the find just saved. A private find is not followed by a public one unasked. */
+export function blankValues(
+  previous?: Pick<FormValues, "habitat" | "missions" | "visibility">,
+): FormValues {
+  return openedWith({
+    media: [],
+    taxonGroup: null,
+    habitat: previous?.habitat ?? null,
+    species: null,
+    pin: null,
+    time: null,
+    ...NO_WEATHER,
+    count: "1",
+    note: "",
+    missions: previous?.missions ?? [],
+    visibility: previous?.visibility ?? "public",
+  });
+}
+
+export function valuesOf(record: NotebookRecord): FormValues {
+  const { id, lat, lng, accuracyM, observedAt, weather } = record;
+  const values = openedWith({
+    media: record.media.map((item) => ({ id: item.id })),
+    taxonGroup: record.taxonGroup,
+    habitat: record.habitat,
+    species: record.species,
+    pin: { lat, lng, accuracyM },
+    time: observedAt,
+    weatherCondition: weather?.condition ?? null,
+    tempC: String(weather?.tempC ?? ""),
+    weatherSource: weather?.source ?? null,
+    count: String(record.count),
+    note: record.note,
+    missions: record.missions,
+    visibility: record.visibility,
+  });
+  const weatherKey = weatherKeyOf(record, observedAt);
+  return { ...values, id, editing: true, weatherKey };
+}
+
+/** Whether leaving now would lose something that the observer entered. */
+export function holdsWork(values: FormValues): boolean {
+  const entries = entriesSchema.parse(values);
+  const { weatherCondition, tempC, weatherSource } =
+    values.weatherSource === "observer" ? values : values.opening;
+  return !dequal(
+    { ...entries, weatherCondition, tempC, weatherSource },
+    values.opening,
+  );
+}

@@ -1,0 +1,3 @@
+export * from "./formContent";
+export * from "./formValues";
+export * from "./storedForm";
