@@ -1,3 +1,4 @@
 export * from "./formats";
 export * from "./nationalStatus";
 export * from "./setup";
+export * from "./shortCount";

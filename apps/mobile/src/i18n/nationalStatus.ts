@@ -4,13 +4,11 @@ const inEnglish: Record<string, string> = {
   "멸종위기 야생생물 II급": "Endangered wildlife, class II",
   천연기념물: "Natural monument",
   "생태계교란 생물": "Invasive species",
-  고유종: "Endemic to Korea",
-  귀화식물: "Naturalised plant",
 };
 
 /** Each designation in a species' status. One with no known translation stays in Korean. */
 export function designationsOf(status: string, language: string): string[] {
-  const designations = status.split(/\s*[,·]\s*/);
+  const designations = status.split(", ");
   return language === "ko"
     ? designations
     : designations.map((korean) => inEnglish[korean] ?? korean);

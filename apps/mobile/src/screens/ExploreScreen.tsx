@@ -1,3 +1,73 @@
+import { useLayoutEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { IconButton } from "../components/base";
+import { Notice } from "../components/feedback";
+import {
+  FilterBar,
+  isFiltered,
+  ResultsBar,
+  TimeChart,
+} from "../components/filters";
+import { Segments } from "../components/forms";
+import { Column } from "../components/layout";
+import { RecordMap } from "../components/recordMap";
+import { RecordQueryList } from "../components/records";
+import { useAppNavigation } from "../hooks";
+import { useExploreFilter } from "../hooks/explore/useExploreFilter";
+
+const views = ["list", "map"] as const;
+
 export function ExploreScreen() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [filter, setFilter] = useExploreFilter();
+  const [view, setView] = useState<(typeof views)[number]>("list");
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () => (
+        <IconButton
+          icon="book-outline"
+          label={t("screens.SpeciesSearch")}
+          onPress={() => navigation.navigate("SpeciesSearch")}
+        />
+      ),
+    });
+  }, [navigation, t]);
+
+  const clear = {
+    label: t("explore.clearFilters"),
+    onPress: () => setFilter({}),
+  };
+
+  return (
+    <Column fill>
+      <FilterBar value={filter} onChange={setFilter} />
+      <ResultsBar filter={filter}>
+        <Segments
+          options={views.map((value) => ({
+            value,
+            label: t(`explore.${value}`),
+          }))}
+          value={view}
+          onChange={setView}
+        />
+      </ResultsBar>
+      {view === "map" ? (
+        <RecordMap filter={filter} />
+      ) : (
+        <RecordQueryList
+          filter={filter}
+          header={<TimeChart filter={filter} onChange={setFilter} />}
+          empty={
+            <Notice
+              icon="search-outline"
+              message={t("explore.noMatches")}
+              action={isFiltered(filter) ? clear : undefined}
+            />
+          }
+        />
+      )}
+    </Column>
+  );
 }

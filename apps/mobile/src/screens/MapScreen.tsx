@@ -1,3 +1,15 @@
+import { FilterBar, ResultsBar } from "../components/filters";
+import { Column } from "../components/layout";
+import { RecordMap } from "../components/recordMap";
+import { useExploreFilter } from "../hooks/explore/useExploreFilter";
+
 export function MapScreen() {
-  return null;
+  const [filter, setFilter] = useExploreFilter();
+  return (
+    <Column fill>
+      <FilterBar value={filter} onChange={setFilter} />
+      <ResultsBar filter={filter} />
+      <RecordMap filter={filter} nearObserver />
+    </Column>
+  );
 }

@@ -1,3 +1,13 @@
-export function SpeciesSearchScreen() {
-  return null;
+import { SpeciesSearch } from "../components/species";
+import type { ScreenProps } from "../constants";
+import { KeyboardSafeView } from "../platform/keyboard";
+
+export function SpeciesSearchScreen({
+  navigation,
+}: ScreenProps<"SpeciesSearch">) {
+  return (
+    <KeyboardSafeView>
+      <SpeciesSearch onPick={({ id }) => navigation.push("Species", { id })} />
+    </KeyboardSafeView>
+  );
 }

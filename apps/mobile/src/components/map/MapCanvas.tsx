@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
   buttons: {
     position: "absolute",
     right: space.md,
-    bottom: space.md,
+    top: space.md,
     borderWidth: 1,
     borderRadius: RADIUS,
   },

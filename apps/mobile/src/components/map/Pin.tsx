@@ -33,6 +33,13 @@ export function Dot() {
   );
 }
 
+/** Drawn around a marker to single it out. */
+export function Ring() {
+  const { colors } = useTheme();
+  return <View style={[styles.ring, { borderColor: colors.text }]} />;
+}
+
 const styles = StyleSheet.create({
   dot: { width: 16, height: 16, borderRadius: 8, borderWidth: 3 },
+  ring: { width: 32, height: 32, borderRadius: 16, borderWidth: 3 },
 });

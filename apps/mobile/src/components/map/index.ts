@@ -1,7 +1,7 @@
 export { AreaPicker } from "./AreaPicker";
 export { MapCanvas } from "./MapCanvas";
 export { MiniMap } from "./MiniMap";
-export { Dot } from "./Pin";
+export { Dot, Ring } from "./Pin";
 export { PinPicker } from "./PinPicker";
 export { RegionPicker } from "./RegionPicker";
 export { COUNTRY, outlinesOf, viewAround, viewOf } from "./views";

@@ -1,14 +1,13 @@
 import type { RecordFilter } from "@deulpan/domain";
-import { filterChanged } from "../../store/explore";
 import { useAppNavigation } from "../useAppNavigation";
-import { useAppDispatch } from "../useAppStore";
+import { useExploreFilter } from "./useExploreFilter";
 
 /** Opens Explore on the records that match a filter. */
 export function useExploreRecords(): (filter: RecordFilter) => void {
-  const dispatch = useAppDispatch();
+  const [, setFilter] = useExploreFilter();
   const navigation = useAppNavigation();
   return (filter) => {
-    dispatch(filterChanged(filter));
+    setFilter(filter);
     navigation.popTo("Tabs", { screen: "Explore" });
   };
 }

@@ -1,11 +1,12 @@
 export { account } from "./account";
 export { common } from "./common";
+export { discussion } from "./discussion";
+export { explore } from "./explore";
+export { map } from "./map";
+export { missions } from "./missions";
 export { player } from "./player";
 export { recordDetail } from "./recordDetail";
 export { records } from "./records";
-export { discussion } from "./discussion";
-export { missions } from "./missions";
-export { map } from "./map";
 export { refusals } from "./refusals";
 export { screens } from "./screens";
 export { settings } from "./settings";

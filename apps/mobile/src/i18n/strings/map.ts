@@ -24,13 +24,13 @@ const en = {
   allProvinces: "All provinces",
   chosen: "{{count, number}} chosen",
   legend: "Legend",
-  legendHint: "A bubble takes the colour of its commonest group.",
   oneRecord: "1 record: {{group}}",
   manyRecords: "{{count, number}} records, mostly {{group}}",
   spotTitle: "Records at this spot",
   noneInSight: "No records in this area",
   showAll: "Show all",
-  openRecord: "Open record: {{name}}",
+  selected: "Selected record",
+  noneYet: "No records yet",
 };
 
 const ko: typeof en = {
@@ -59,13 +59,13 @@ const ko: typeof en = {
   allProvinces: "시·도 목록",
   chosen: "{{count, number}}곳 선택",
   legend: "범례",
-  legendHint: "묶음은 가장 많은 분류군의 색으로 표시합니다.",
   oneRecord: "기록 1건: {{group}}",
   manyRecords: "기록 {{count, number}}건, 주로 {{group}}",
   spotTitle: "이 지점의 기록",
   noneInSight: "이 범위에는 기록이 없습니다",
   showAll: "모두 보기",
-  openRecord: "기록 열기: {{name}}",
+  selected: "선택한 기록",
+  noneYet: "아직 기록이 없습니다",
 };
 
 export const map = { en, ko };

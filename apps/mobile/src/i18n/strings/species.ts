@@ -12,6 +12,7 @@ const en = {
   noRecords: "No public records yet",
   countsOffline: "Record counts need a connection.",
   months: "Months recorded",
+  narrowMonth: "MMM",
   classification: "Classification",
   nationalStatus: "National status",
   noStatus: "None listed",
@@ -22,7 +23,6 @@ const en = {
     class: "Class",
     order: "Order",
     family: "Family",
-    genus: "Genus",
     species: "Species",
   },
 };
@@ -41,6 +41,7 @@ const ko: typeof en = {
   noRecords: "아직 공개 기록이 없습니다",
   countsOffline: "기록 수는 연결된 뒤에 볼 수 있습니다.",
   months: "기록된 달",
+  narrowMonth: "M",
   classification: "분류 체계",
   nationalStatus: "국가 지정",
   noStatus: "해당 없음",
@@ -51,7 +52,6 @@ const ko: typeof en = {
     class: "강",
     order: "목",
     family: "과",
-    genus: "속",
     species: "종",
   },
 };

@@ -1,0 +1,4 @@
+export { isFiltered } from "./facets";
+export { FilterBar } from "./FilterBar";
+export { ResultsBar } from "./ResultsBar";
+export { TimeChart } from "./TimeChart";

@@ -1,0 +1,81 @@
+import type { RecordFilter } from "@deulpan/domain";
+import { skipToken } from "@reduxjs/toolkit/query";
+import { useTranslation } from "react-i18next";
+import { useFormats } from "../../hooks";
+import { useSpecies } from "../../hooks/species/useSpecies";
+import { useMissionQuery } from "../../store/missionEndpoints";
+import { useObserverQuery } from "../../store/recordEndpoints";
+import { isYear, periodOf } from "./dateRanges";
+import type { FilterFacet, MissionChoice } from "./facets";
+
+const MOST_NAMED = 2;
+
+export function useFacetTitles(): Record<FilterFacet, string> {
+  const { t } = useTranslation();
+  return {
+    taxonGroup: t("terms.field.taxonGroup"),
+    habitat: t("terms.field.habitat"),
+    region: t("terms.field.region"),
+    dates: t("explore.dates"),
+    species: t("terms.field.species"),
+    weather: t("terms.field.weather"),
+    observer: t("terms.field.observer"),
+    mission: t("explore.mission"),
+    needsName: t("explore.needsName"),
+  };
+}
+
+export function usePeriodName(): (period: string) => string {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  return (period) =>
+    isYear(period)
+      ? t("explore.year", { year: period })
+      : formats.month(period);
+}
+
+/** What each facet is set to. Undefined while a name is still being looked up. */
+export function useFacetValues(
+  filter: RecordFilter,
+  missions: MissionChoice[] | undefined,
+): Partial<Record<FilterFacet, string>> {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const periodName = usePeriodName();
+  const species = useSpecies(filter.species);
+  const observer = useObserverQuery(filter.observer ?? skipToken).currentData;
+  const offered = missions?.find(({ id }) => id === filter.mission);
+  const fetched = useMissionQuery((!offered && filter.mission) || skipToken);
+
+  function dates(): string | undefined {
+    const period = periodOf(filter);
+    if (period) return periodName(period);
+    const from = filter.from && formats.date(filter.from);
+    const to = filter.to && formats.date(filter.to);
+    if (from && to) return from === to ? from : `${from} – ${to}`;
+    if (from) return t("explore.since", { date: from });
+    return to && t("explore.until", { date: to });
+  }
+
+  return {
+    taxonGroup: listed(filter.taxonGroup, (one) =>
+      t(`terms.taxonGroup.${one}`),
+    ),
+    habitat: listed(filter.habitat, (one) => t(`terms.habitat.${one}`)),
+    weather: listed(filter.weather, (one) => t(`terms.weather.${one}`)),
+    region: listed(filter.region, formats.region),
+    dates: dates(),
+    species: species && formats.species(species),
+    observer: observer?.displayName,
+    mission: (offered ?? fetched.currentData)?.title,
+  };
+}
+
+function listed<Value>(
+  values: Value[] = [],
+  nameOf: (value: Value) => string,
+): string {
+  return values.length > MOST_NAMED
+    ? `${nameOf(values[0])} +${values.length - 1}`
+    : values.map(nameOf).join(" · ");
+}

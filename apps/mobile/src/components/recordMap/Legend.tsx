@@ -1,0 +1,38 @@
+import { taxonGroups, type MapPoint } from "@deulpan/domain";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { space } from "../../constants";
+import { useTheme } from "../../hooks";
+import { GroupLabel } from "../species";
+
+type LegendProps = { points: MapPoint[] };
+
+/** The colours that the map shows just now. */
+export function Legend({ points }: LegendProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const shown = new Set(points.map(({ taxonGroup }) => taxonGroup));
+  return (
+    <View
+      role="group"
+      aria-label={t("map.legend")}
+      style={{ backgroundColor: colors.header }}
+    >
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.groups}
+      >
+        {taxonGroups
+          .filter((group) => shown.has(group))
+          .map((group) => (
+            <GroupLabel key={group} group={group} />
+          ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  groups: { minHeight: 32, paddingHorizontal: space.md, gap: space.md },
+});

@@ -1,0 +1,60 @@
+import { isWithin, type Bounds, type RecordFilter } from "@deulpan/domain";
+import { useTranslation } from "react-i18next";
+import { useFormats } from "../../hooks";
+import {
+  useLazyMapPointsQuery,
+  useRecordSummaryQuery,
+} from "../../store/exploreEndpoints";
+import { failureOf } from "../../store/serverApi";
+import { COUNTRY, viewOf } from "../map";
+import { MapBanner } from "./MapBanner";
+import type { useMapPoints } from "./useMapPoints";
+
+const OVERVIEW_ZOOM = 8;
+
+type MapStatusProps = {
+  filter: RecordFilter;
+  bounds: Bounds;
+  result: ReturnType<typeof useMapPoints>;
+  empty: string;
+  onShow: (bounds: Bounds) => void;
+};
+
+/** The map's loading, failed and empty states. */
+export function MapStatus({
+  filter,
+  bounds,
+  result: { points, current, error, refetch },
+  empty,
+  onShow,
+}: MapStatusProps) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const total = useRecordSummaryQuery(filter).currentData?.total;
+  const [readOverview] = useLazyMapPointsQuery();
+  const failure = failureOf(error);
+
+  async function showAll(): Promise<void> {
+    const { data } = await readOverview({ filter, zoom: OVERVIEW_ZOOM });
+    onShow(data?.points.length ? viewOf(data.points) : COUNTRY);
+  }
+
+  if (failure) {
+    return (
+      <MapBanner
+        message={formats.failure(failure)}
+        action={{ label: t("common.retry"), onPress: refetch }}
+      />
+    );
+  }
+  if (points.some((point) => isWithin(point, bounds))) return null;
+  if (total === 0) return <MapBanner message={empty} />;
+  return current ? (
+    <MapBanner
+      message={t("map.noneInSight")}
+      action={{ label: t("map.showAll"), onPress: showAll }}
+    />
+  ) : (
+    <MapBanner message={t("common.loading")} />
+  );
+}

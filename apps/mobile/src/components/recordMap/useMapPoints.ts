@@ -1,0 +1,39 @@
+import type { Bounds, MapPoint, RecordFilter } from "@deulpan/domain";
+import { skipToken } from "@reduxjs/toolkit/query";
+import { useRef } from "react";
+import { useDebounced } from "../../hooks/explore/useDebounced";
+import { snappedToTiles, type Viewport } from "../../platform/map";
+import { useMapPointsQuery } from "../../store/exploreEndpoints";
+
+const PAN_PAUSE_MS = 120;
+const NONE: MapPoint[] = [];
+
+export function within(filter: RecordFilter, bounds: Bounds): RecordFilter {
+  const { west, south, east, north } = bounds;
+  return { ...filter, bbox: [west, south, east, north] };
+}
+
+/** The points in and around the viewport. The last ones stay until the next come. */
+export function useMapPoints(filter: RecordFilter, viewport: Viewport | null) {
+  const rested = useDebounced(viewport, PAN_PAUSE_MS);
+  const asked = rested && snappedToTiles(rested);
+  const { data, currentData, error, refetch } = useMapPointsQuery(
+    asked
+      ? { filter: within(filter, asked.bounds), zoom: asked.zoom }
+      : skipToken,
+  );
+
+  // After a failure, the points of another filter would pass for this one's.
+  const answered = useRef(filter);
+  if (currentData) answered.current = filter;
+  const isOtherFilter =
+    JSON.stringify(answered.current) !== JSON.stringify(filter);
+
+  return {
+    points: (error && isOtherFilter ? NONE : data?.points) ?? NONE,
+    /** Whether the points are those of this filter and viewport. */
+    current: currentData !== undefined && rested === viewport,
+    error,
+    refetch,
+  };
+}
