@@ -1,4 +1,6 @@
-import { expect, PASSWORD, test } from "./harness";
+import { readdir, readFile } from "node:fs/promises";
+import path from "node:path";
+import { expect, makePhoto, PASSWORD, test } from "./harness";
 
 test("the first run welcomes a newcomer once, and signing up leads to Home", async ({
   app,
@@ -53,4 +55,156 @@ test("an unreachable server says Cannot connect and keeps the form", async ({
   await server.restart();
   await app.button("Sign in").click();
   await expect(app.tab("Home")).toBeVisible();
+});
+
+async function mailedLink({ dataDir }) {
+  const folder = path.join(dataDir, "mail");
+  const [name] = await readdir(folder);
+  return /http\S+/.exec(await readFile(path.join(folder, name), "utf8"))[0];
+}
+
+async function chooseFromAccountMenu(app, item) {
+  await app.tab("Profile").click();
+  await app.button("Account").click();
+  await app.button(item).click();
+}
+
+test("a mailed link signs in once, even after a scanner's visit, and recovers a forgotten password", async ({
+  app,
+  server,
+  newDevice,
+}) => {
+  const { email } = await server.signUp();
+  await app.open("sign-in");
+  await app.field("E-mail").fill(email);
+  await app.button("E-mail me a link instead").click();
+  await expect(app.text(/a link is on its way/)).toBeVisible();
+
+  const link = await mailedLink(server);
+  const page = await (await fetch(link)).text();
+  const route = /\/app\/(sign-in\?token=[\w-]+)/.exec(page)[1];
+  await app.open(route);
+  await app.button("Sign in with this link").click();
+
+  await chooseFromAccountMenu(app, "Edit profile");
+  await app.field("New password").fill("a password to remember");
+  await app.button("Save").click();
+  await expect(app.text("Profile saved")).toBeVisible();
+
+  const other = await newDevice();
+  await other.open(route);
+  await other.button("Sign in with this link").click();
+  await expect(
+    other.text("This link has expired or was already used"),
+  ).toBeVisible();
+  await other.signIn({ email }, "a password to remember");
+});
+
+test("a new name and photo show on the profile and to others", async ({
+  app,
+  server,
+}) => {
+  const observer = await server.signUp("Before");
+  await app.signIn(observer);
+  await chooseFromAccountMenu(app, "Edit profile");
+  await app.field("Display name").fill("A");
+  await app.button("Save").click();
+  await expect(app.text("A name takes 2 to 30 characters")).toBeVisible();
+
+  await app.field("Display name").fill("After");
+  const chooser = app.page.waitForEvent("filechooser");
+  await app.button("Change photo").click();
+  await (
+    await chooser
+  ).setFiles({
+    name: "me.jpg",
+    mimeType: "image/jpeg",
+    buffer: await makePhoto(),
+  });
+  await expect(app.button("Remove photo")).toBeVisible();
+  await app.button("Save").click();
+  await expect(app.text("After")).toBeVisible();
+
+  const { body } = await server.guest.get(`/users/${observer.id}`);
+  expect(body.displayName).toBe("After");
+  expect((await server.guest.get(body.avatarUrl)).status).toBe(200);
+});
+
+test("signing out says what is unsent, hides it from the next account, and sends it on return", async ({
+  app,
+  server,
+}) => {
+  const [first, second] = [
+    await server.signUp("First"),
+    await server.signUp("Second"),
+  ];
+  const record = await first.record({ note: "to be deleted" });
+  await app.signIn(first);
+  await app.tab("Profile").click();
+  await app.records().click();
+  await server.stop();
+  await app.button("Delete").click();
+  await app.page
+    .getByRole("dialog")
+    .getByRole("button", { name: "Delete" })
+    .click();
+
+  await chooseFromAccountMenu(app, "Sign out");
+  await expect(app.text(/^1 change is not sent yet/)).toBeVisible();
+  await app.button("Sign out").click();
+  await expect(app.button("Account")).toBeHidden();
+
+  await server.restart();
+  await app.signIn(second);
+  await expect(app.records()).toHaveCount(1);
+  await chooseFromAccountMenu(app, "Sign out");
+  await expect(app.text("All your records are on the server.")).toBeVisible();
+  await app.button("Sign out").click();
+  await expect(app.button("Account")).toBeHidden();
+
+  await app.signIn(first);
+  await expect
+    .poll(
+      async () => (await server.guest.get(`/observations/${record.id}`)).status,
+    )
+    .not.toBe(200);
+});
+
+test("deleting an account removes its records, on the phone too, and unnames its comments", async ({
+  app,
+  server,
+}) => {
+  const [leaver, other] = [
+    await server.signUp("Leaver"),
+    await server.signUp("Other"),
+  ];
+  await leaver.record();
+  const kept = await other.record();
+  await leaver.post(`/observations/${kept.id}/comments`, {
+    text: "A fine find",
+  });
+
+  await app.signIn(leaver);
+  await chooseFromAccountMenu(app, "Delete account");
+  await app.button("Delete account").click();
+  await expect(app.text("Account deleted")).toBeVisible();
+  await expect(app.records()).toHaveCount(0);
+
+  await app.tab("Home").click();
+  await expect(app.records()).toHaveCount(1);
+  await app.records().click();
+  await expect(app.text("A fine find")).toBeVisible();
+  await expect(app.text("Deleted user")).toBeVisible();
+});
+
+test("the language and dark mode follow the settings, and outlive a restart", async ({
+  app,
+}) => {
+  await app.open("settings");
+  await app.page.getByRole("radio", { name: "On", exact: true }).click();
+  await app.page.getByRole("radio", { name: "한국어" }).click();
+  await expect(app.text("저장 공간")).toBeVisible();
+
+  await app.page.reload();
+  await expect(app.text("저장 공간")).toHaveCSS("color", "rgb(250, 250, 250)");
 });

@@ -11,7 +11,7 @@ const ROOT = path.resolve(import.meta.dirname, "../..");
 // With APP_URL the tests run against sources: Expo's development server, built for SERVER_PORT.
 const COMMAND = process.env.APP_URL
   ? ["--import", "tsx", "apps/server/src/cli/main.ts"]
-  : ["dist/cli.js"];
+  : ["dist/server/deulpan.js"];
 
 function runCommand(args, env) {
   return spawn(process.execPath, [...COMMAND, ...args], {

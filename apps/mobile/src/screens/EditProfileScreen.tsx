@@ -1,3 +1,7 @@
+import { ProfileForm } from "../components/account";
+import { useAccount } from "../hooks";
+
 export function EditProfileScreen() {
-  return null;
+  const account = useAccount();
+  return account && <ProfileForm account={account} />;
 }

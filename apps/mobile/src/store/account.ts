@@ -1,4 +1,9 @@
-import { accountSchema, type Account, type Session } from "@deulpan/domain";
+import {
+  accountSchema,
+  type Account,
+  type ProfileChanges,
+  type Session,
+} from "@deulpan/domain";
 import { storageKeys } from "../constants";
 import { imageCache } from "../platform/imageCache";
 import { secureToken } from "../platform/secureToken";
@@ -38,9 +43,26 @@ export async function beginSession({ token, user }: Session): Promise<void> {
   void currentNotebook()?.syncNow();
 }
 
-export async function keepAccount(account: Account): Promise<void> {
+async function keepAccount(account: Account): Promise<void> {
   store.dispatch(sessionChanged({ account }));
   await writeStored(storageKeys.account, account);
+}
+
+/** Picks up a name or photo that was changed on another phone. */
+export async function refreshAccount(): Promise<void> {
+  if (!store.getState().session.token) return;
+  const account = await api.me.get();
+  if (account.id === store.getState().session.account?.id)
+    await keepAccount(account);
+}
+
+export async function saveProfile(changes: ProfileChanges): Promise<void> {
+  const account = await api.me.update(changes);
+  await keepAccount(account);
+  // The notebook writes its owner's name and photo on every record.
+  await closeNotebook();
+  await openNotebookOf(account);
+  store.dispatch(serverApi.util.invalidateTags(["Records", "Record", "User"]));
 }
 
 export async function signOut(): Promise<void> {

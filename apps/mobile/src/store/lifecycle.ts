@@ -1,7 +1,7 @@
 import { AppState } from "react-native";
 import { scheduleBackgroundSync } from "../platform/backgroundSync";
 import { network } from "../platform/network";
-import { restoreSession, restoreToken } from "./account";
+import { refreshAccount, restoreSession, restoreToken } from "./account";
 import { currentNotebook } from "./notebook";
 import { restoreSettings } from "./preferences";
 import { followRecordCaches } from "./recordCaches";
@@ -32,6 +32,8 @@ export async function syncInBackground(): Promise<void> {
 export function followDevice(): () => void {
   async function wake(): Promise<void> {
     await restoreToken();
+    // With no signal, the stored profile stands.
+    refreshAccount().catch(() => undefined);
     await currentNotebook()?.syncNow();
   }
 

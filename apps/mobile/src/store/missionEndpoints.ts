@@ -2,6 +2,7 @@ import {
   missionSchema,
   type Mission,
   type MissionTab,
+  type NewMission,
   type Page,
 } from "@deulpan/domain";
 import { z } from "zod";
@@ -74,6 +75,15 @@ export async function changeMission(call: Promise<Mission>): Promise<Mission> {
   );
   refreshMissions();
   return mission;
+}
+
+export async function saveMission(
+  mission: NewMission & { id: string },
+  exists: boolean,
+): Promise<void> {
+  // A repeated create changes nothing, so what was edited after a lost answer needs the update too.
+  if (!exists) await api.missions.create(mission);
+  await changeMission(api.missions.update(mission.id, mission));
 }
 
 export function refreshMissions(): void {

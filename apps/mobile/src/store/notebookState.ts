@@ -6,6 +6,7 @@ const empty: NotebookSnapshot = {
   records: [],
   deliveries: {},
   unsentCount: 0,
+  unreadableCount: 0,
   activity: { stage: "idle" },
 };
 

@@ -1,3 +1,4 @@
 export * from "./AccountMenuButton";
 export * from "./CredentialFields";
 export * from "./FieldScene";
+export * from "./ProfileForm";

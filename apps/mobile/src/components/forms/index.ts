@@ -4,6 +4,7 @@ export * from "./ChipChoices";
 export * from "./DateField";
 export * from "./Field";
 export * from "./FormTextField";
+export * from "./HeaderSave";
 export * from "./MonthCalendar";
 export * from "./SearchBox";
 export * from "./Segments";

@@ -1,4 +1,5 @@
 export * from "./JoinedMissions";
+export * from "./MissionForm";
 export * from "./MissionList";
 export * from "./MissionSummary";
 export * from "./MissionTagField";

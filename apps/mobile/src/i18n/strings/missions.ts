@@ -24,6 +24,9 @@ const en = {
   anywhere: "Anywhere",
   regions: "Regions",
   polygon: "Drawn on the map",
+  drawnArea: "Area on the map",
+  areaHint:
+    "Choose regions or draw an area. With neither, records from anywhere count.",
   corners: "{{count}} corners",
   dates: "Dates",
   fromDate: "From {{date}}",
@@ -79,6 +82,9 @@ const ko: typeof en = {
   anywhere: "어디서나",
   regions: "행정구역",
   polygon: "지도에 그린 영역",
+  drawnArea: "지도에 그리기",
+  areaHint:
+    "행정구역을 고르거나 영역을 그리세요. 둘 다 비우면 어디서나 참여할 수 있습니다.",
   corners: "꼭짓점 {{count}}개",
   dates: "기간",
   fromDate: "{{date}}부터",

@@ -61,6 +61,7 @@ const ko: Refusals = {
     own_record: "내 기록에는 이름을 제안할 수 없습니다",
     not_found: "찾을 수 없습니다",
     id_taken: "사용할 수 없는 식별자입니다",
+    changed_meanwhile: "그 사이에 다른 곳에서 바뀌었습니다",
     email_taken: "이미 가입된 이메일입니다",
     mission_not_open: "진행 중인 미션이 아닙니다",
     mission_published: "시작한 미션은 초안으로 되돌릴 수 없습니다",

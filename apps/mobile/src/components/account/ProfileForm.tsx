@@ -1,0 +1,71 @@
+import { profileChangesSchema, type Account } from "@deulpan/domain";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect, useState } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import { useAction, useAppNavigation } from "../../hooks";
+import { newId } from "../../platform/ids";
+import { saveProfile } from "../../store/account";
+import { api } from "../../store/api";
+import { InlineError, LeaveGuard, showToast } from "../feedback";
+import { HeaderSave } from "../forms";
+import { DetailLine, ScrollPage } from "../layout";
+import { AvatarField, type AvatarChoice } from "./AvatarField";
+import { DisplayNameField, PasswordField } from "./CredentialFields";
+
+const { displayName, password } = profileChangesSchema.shape;
+const formSchema = z.object({
+  displayName,
+  password: z
+    .string()
+    .transform((typed) => typed || undefined)
+    .pipe(password),
+});
+
+type ProfileFormProps = { account: Account };
+
+export function ProfileForm({ account }: ProfileFormProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [photo, setPhoto] = useState<AvatarChoice>();
+  const [saved, setSaved] = useState(false);
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { displayName: account.displayName, password: "" },
+  });
+
+  const save = useAction(
+    form.handleSubmit(async (values) => {
+      const avatar = photo && (await api.media.upload(newId(), photo));
+      await saveProfile({ ...values, avatar });
+      showToast(t("account.profileSaved"));
+      setSaved(true);
+    }),
+  );
+
+  // After the render that lowers the leave guard.
+  useEffect(() => {
+    if (saved) navigation.goBack();
+  }, [saved, navigation]);
+
+  return (
+    <ScrollPage padded>
+      <HeaderSave busy={save.busy} onPress={save.run} />
+      <InlineError message={save.error} />
+      <AvatarField account={account} value={photo} onChange={setPhoto} />
+      <DetailLine label={t("account.email")} value={account.contactEmail} />
+      <DisplayNameField control={form.control} name="displayName" />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={t("account.newPassword")}
+        hint={t("account.newPasswordHint")}
+        autoComplete="new-password"
+      />
+      <LeaveGuard
+        unsaved={!saved && (form.formState.isDirty || photo !== undefined)}
+      />
+    </ScrollPage>
+  );
+}

@@ -1,0 +1,142 @@
+import { expect, test } from "./harness";
+
+const BULBUL = "hypsipetes-amaurotis";
+
+async function openAs(app, person, record) {
+  await app.signIn(person);
+  await app.open(`records/${record.id}`);
+}
+
+test("a suggestion with two agreements confirms an unknown species, and watchers see it at once", async ({
+  app,
+  server,
+  newDevice,
+}) => {
+  const [owner, suggester, first, second] = await Promise.all(
+    ["Owner", "Suggester", "First", "Second"].map(server.signUp),
+  );
+  const record = await owner.record({ taxonGroup: "bird" });
+  const watcher = await newDevice();
+  await watcher.open(`records/${record.id}`);
+  await expect(watcher.text("No suggestions yet.")).toBeVisible();
+
+  await openAs(app, suggester, record);
+  await app.button("Suggest name").click();
+  await app.page.keyboard.insertText("직박구리");
+  await app.button(/^직박구리/).click();
+  await app.field("Reason").fill("Chestnut ear patch");
+  await app.button("Send suggestion").click();
+  await expect(watcher.text("Chestnut ear patch")).toBeVisible();
+  await expect(watcher.text(/Suggested/)).toBeVisible();
+
+  for (const person of [first, second]) {
+    const device = await newDevice();
+    await openAs(device, person, record);
+    await device.button("Agree").dblclick();
+    await expect(device.text(/Your choice/)).toBeVisible();
+  }
+
+  await expect(watcher.text(/Confirmed/)).toBeVisible();
+  await expect(watcher.text("2 agreements")).toBeVisible();
+  await expect(
+    watcher.page.getByRole("heading", { name: /직박구리/ }),
+  ).toBeVisible();
+});
+
+test("an owner cannot suggest a name, and accepts one instead", async ({
+  app,
+  server,
+}) => {
+  const [owner, other] = [
+    await server.signUp("Owner"),
+    await server.signUp("Other"),
+  ];
+  const record = await owner.record({ taxonGroup: "bird" });
+  await other.post(`/observations/${record.id}/suggestions`, {
+    speciesId: BULBUL,
+  });
+
+  await openAs(app, owner, record);
+  await expect(app.button("Accept")).toBeVisible();
+  await expect(app.button("Suggest name")).toBeHidden();
+  await expect(app.button("Agree")).toBeHidden();
+
+  await app.button("Accept").click();
+  await expect(app.text(/Confirmed/)).toBeVisible();
+});
+
+test("a comment that cannot be sent is kept, then posted once, and its author can delete it", async ({
+  app,
+  server,
+}) => {
+  const record = await (await server.signUp("Owner")).record();
+  await openAs(app, await server.signUp("Reader"), record);
+  const box = app.field("Write a comment");
+  const comments = async () =>
+    (await server.guest.get(`/observations/${record.id}/comments`)).body.items;
+
+  await box.fill("가".repeat(1001));
+  await app.button("Send comment").click();
+  await expect(app.text("A comment takes 1 to 1000 characters")).toBeVisible();
+
+  // The server stores it, and the answer is lost.
+  await app.page.route(
+    "**/comments",
+    (route) => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
+  await box.fill("<b>Nice</b> find");
+  await app.button("Send comment").click();
+  await expect(app.page.getByRole("alert")).toHaveText("Cannot connect");
+  await expect(box).toHaveValue("<b>Nice</b> find");
+
+  await app.button("Send comment").click();
+  await expect(box).toHaveValue("");
+  await expect(app.text("<b>Nice</b> find")).toHaveCount(1);
+  expect(await comments()).toHaveLength(1);
+
+  await app.button("Delete comment").click();
+  await app.button("Delete").click();
+  await expect(app.text("No comments yet.")).toBeVisible();
+  expect(await comments()).toMatchObject([{ deleted: true }]);
+});
+
+test("a watcher catches up after the socket drops, and loses a record that turns private", async ({
+  app,
+  server,
+}) => {
+  const owner = await server.signUp("Owner");
+  const record = await owner.record({ note: "By the old wall" });
+  await app.open(`records/${record.id}`);
+  await expect(app.text("No comments yet.")).toBeVisible();
+
+  await server.restart();
+  await owner.post(`/observations/${record.id}/comments`, {
+    text: "While you were away",
+  });
+  await expect(app.text("While you were away")).toBeVisible({
+    timeout: 45_000,
+  });
+
+  await owner.patch(`/observations/${record.id}`, { visibility: "private" });
+  await expect(app.text("By the old wall")).toBeHidden();
+});
+
+test("a guest reads the discussion, and is taken to sign-in to join it", async ({
+  app,
+  server,
+}) => {
+  const record = await (
+    await server.signUp("Owner")
+  ).record({ taxonGroup: "bird" });
+  await (
+    await server.signUp("Other")
+  ).post(`/observations/${record.id}/suggestions`, { speciesId: BULBUL });
+  await app.open(`records/${record.id}`);
+
+  for (const action of ["Agree", "Suggest name", "Sign in to comment"]) {
+    await app.button(action).click();
+    await expect(app.field("E-mail")).toBeVisible();
+    await app.button("Back").click();
+  }
+});
