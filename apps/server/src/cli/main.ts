@@ -1,5 +1,6 @@
 import { Command } from "commander";
 import { version } from "../installation";
+import { addDemoCommand } from "./demo";
 import { addImportSpeciesCommand } from "./importSpecies";
 import { addServeCommand } from "./serve";
 
@@ -11,6 +12,7 @@ const program = new Command("deulpan")
   .showHelpAfterError();
 
 addServeCommand(program);
+addDemoCommand(program);
 addImportSpeciesCommand(program);
 
 try {
