@@ -1,3 +1,97 @@
-export function MissionScreen() {
-  return null;
+import { useLayoutEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { IconButton } from "../components/base";
+import {
+  ConfirmSheet,
+  FailureNotice,
+  LoadingNotice,
+  Notice,
+  ShareButton,
+} from "../components/feedback";
+import { Band } from "../components/layout";
+import { MissionSummary } from "../components/missions";
+import { RecordMap } from "../components/recordMap";
+import { RecordQueryList } from "../components/records";
+import type { ScreenProps } from "../constants";
+import { useAccount } from "../hooks";
+import { api } from "../store/api";
+import { removeFromMission, useMissionQuery } from "../store/missionEndpoints";
+
+const MAP_HEIGHT = 280;
+
+export function MissionScreen({ navigation, route }: ScreenProps<"Mission">) {
+  const { t } = useTranslation();
+  const { id } = route.params;
+  const accountId = useAccount()?.id;
+  const [removingId, setRemovingId] = useState<string | null>(null);
+  const {
+    currentData: mission,
+    error,
+    refetch,
+  } = useMissionQuery(id, { refetchOnMountOrArgChange: true });
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () =>
+        mission &&
+        mission.state !== "draft" && (
+          <ShareButton
+            text={t("missions.shareText", { title: mission.title })}
+            url={api.missions.shareUrl(id)}
+          />
+        ),
+    });
+  }, [id, mission, navigation, t]);
+
+  if (!mission)
+    return error ? (
+      <FailureNotice error={error} onRetry={refetch} />
+    ) : (
+      <LoadingNotice />
+    );
+
+  const filter = { mission: id };
+  return (
+    <>
+      <RecordQueryList
+        filter={filter}
+        header={
+          <>
+            <MissionSummary mission={mission} />
+            <View style={{ height: MAP_HEIGHT }}>
+              <RecordMap
+                filter={filter}
+                area={{
+                  polygon: mission.areaPolygon,
+                  regionCodes: mission.areaRegionCodes,
+                }}
+              />
+            </View>
+            <Band title={t("common.records", { count: mission.recordCount })} />
+          </>
+        }
+        empty={<Notice icon="leaf-outline" message={t("missions.noRecords")} />}
+        rowAction={(record) =>
+          mission.ownerId === accountId && (
+            <IconButton
+              icon="remove-circle-outline"
+              color="error"
+              label={t("missions.removeRecord")}
+              onPress={() => setRemovingId(record.id)}
+            />
+          )
+        }
+      />
+      {removingId && (
+        <ConfirmSheet
+          title={t("missions.removeRecord")}
+          message={t("missions.removeRecordWarning")}
+          confirmLabel={t("common.remove")}
+          onConfirm={() => removeFromMission(id, removingId)}
+          onClose={() => setRemovingId(null)}
+        />
+      )}
+    </>
+  );
 }
