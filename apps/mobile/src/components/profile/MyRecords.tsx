@@ -98,7 +98,7 @@ export function MyRecords({ account }: MyRecordsProps) {
         rows={rows}
         bottomInset={FAB_CLEARANCE}
         ListHeaderComponent={header}
-        ListEmptyComponent={empty}
+        ListFooterComponent={rows.length === 0 ? empty : null}
         // The strip shows the run, which can last minutes.
         refreshing={false}
         onRefresh={() => currentNotebook()?.syncNow()}

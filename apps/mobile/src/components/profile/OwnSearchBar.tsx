@@ -5,6 +5,7 @@ import { space } from "../../constants";
 import { useTheme } from "../../hooks";
 import type { OwnSearch } from "../../hooks/records/useOwnRecords";
 import { IconButton } from "../base";
+import { FilterBar } from "../filters";
 import { SearchBox } from "../forms";
 import { Column, Row } from "../layout";
 
@@ -19,6 +20,7 @@ type OwnSearchBarProps = {
 export function OwnSearchBar({
   search,
   onSearch,
+  missions,
   grid,
   onGrid,
 }: OwnSearchBarProps) {
@@ -40,6 +42,12 @@ export function OwnSearchBar({
           onPress={() => onGrid(!grid)}
         />
       </Row>
+      <FilterBar
+        own
+        missions={missions}
+        value={search.filter}
+        onChange={(filter) => onSearch({ ...search, filter })}
+      />
     </Column>
   );
 }

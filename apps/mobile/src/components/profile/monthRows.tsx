@@ -39,7 +39,12 @@ function gridRows({ month, records }: Month, columns: number): ListRow[] {
 /** Each month's band, then its records: as lines, or as tiles when there are several columns. */
 export function monthRows(months: Month[], columns: number): ListRow[] {
   return months.flatMap((month) => [
-    { key: month.month, type: "month", render: () => <MonthBand {...month} /> },
+    {
+      key: month.month,
+      type: "month",
+      sticky: true,
+      render: () => <MonthBand {...month} />,
+    },
     ...(columns > 1 ? gridRows(month, columns) : lineRows(month)),
   ]);
 }

@@ -1,7 +1,9 @@
-import { useOnline } from "../../hooks";
+import { space } from "../../constants";
+import { useOnline, useTheme } from "../../hooks";
 import { useFileUri } from "../../platform/fileUri";
 import { api } from "../../store/api";
-import { Column } from "../layout";
+import { Icon } from "../base";
+import { Column, Row } from "../layout";
 import { MediaTile, SoundPlayer, VideoPlayer, type ShownMedia } from "../media";
 import { NotCached } from "./NotCached";
 
@@ -9,14 +11,26 @@ type ClipProps = { media: ShownMedia };
 
 /** Plays the phone's file where there is one, else the server's. */
 export function Clip({ media }: ClipProps) {
+  const { colors } = useTheme();
   const online = useOnline();
   const { kind, fileName, url, durationS } = media;
   const fileUri = useFileUri(fileName ?? null);
   const uri = fileName ? fileUri : online && url && api.absoluteUrl(url);
 
+  if (uri && kind === "video")
+    return <VideoPlayer uri={uri} durationS={durationS} />;
   if (uri) {
-    const Player = kind === "video" ? VideoPlayer : SoundPlayer;
-    return <Player uri={uri} durationS={durationS} />;
+    return (
+      <Row
+        gap="xs"
+        style={{ backgroundColor: colors.header, paddingLeft: space.md }}
+      >
+        <Icon name="musical-notes-outline" color="label" />
+        <Column fill>
+          <SoundPlayer uri={uri} durationS={durationS} />
+        </Column>
+      </Row>
+    );
   }
   return (
     <Column fill={kind === "video"}>

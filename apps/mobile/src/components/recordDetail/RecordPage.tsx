@@ -6,14 +6,7 @@ import { useTheme } from "../../hooks";
 import type { ShownRecord } from "../../store/ownRecords";
 import { Avatar, Icon, Text, Touchable } from "../base";
 import { RecordDiscussion } from "../discussion";
-import {
-  Band,
-  Column,
-  DetailLine,
-  ScrollPage,
-  Section,
-  Separator,
-} from "../layout";
+import { Band, Column, ScrollPage, Section, Separator } from "../layout";
 import { MiniMap } from "../map";
 import { useOpenObserver } from "../records";
 import { DeliveryLine } from "../sync";
@@ -75,18 +68,6 @@ export function RecordPage({ record, own }: RecordPageProps) {
         {own && <OwnerActions record={own} />}
       </Section>
       <Column padded gap="sm" style={{ backgroundColor: colors.row }}>
-        {own && (
-          <DetailLine
-            label={t("terms.field.visibility")}
-            value={t(`terms.visibility.${own.visibility}`)}
-          />
-        )}
-        {own?.syncState === "synced" && (
-          <DetailLine
-            label={t("recordDetail.sync")}
-            value={t("terms.syncState.synced")}
-          />
-        )}
         <RecordFacts record={record} isOwner={own !== undefined} />
       </Column>
       <MiniMap point={record} obscured={record.obscured && !own} />

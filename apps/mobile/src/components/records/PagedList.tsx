@@ -15,8 +15,6 @@ import { FailureNotice, LoadingNotice, showToast } from "../feedback";
 import { RowList, type ListRow, type RowListHandle } from "./RowList";
 import { StaleNotice } from "./StaleNotice";
 
-const SCROLLED_PT = 120;
-
 export type PagedListHandle = { scrollToTop(): void; refresh(): void };
 
 type PagedListProps = {
@@ -42,14 +40,21 @@ export function PagedList({
   const { t } = useTranslation();
   const list = useRef<RowListHandle>(null);
   const [refreshing, setRefreshing] = useState(false);
+  const [opening, setOpening] = useState(0);
 
   function scrollToTop(): void {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
+  // Scrolling would not do: the list would hold on to the row that was in view.
+  function startAtTop(): void {
+    if (pages.scrolled) setOpening(opening + 1);
+    pages.setScrolled(false);
+  }
+
   async function refresh(): Promise<void> {
     onRefresh?.();
-    scrollToTop();
+    startAtTop();
     setRefreshing(true);
     const answered = await pages.refresh();
     setRefreshing(false);
@@ -77,6 +82,7 @@ export function PagedList({
       <View style={styles.fill}>
         <RowList
           {...rest}
+          key={opening}
           ref={list}
           ListHeaderComponent={header}
           ListFooterComponent={footer()}
@@ -85,7 +91,7 @@ export function PagedList({
           onEndReached={pages.loadMore}
           onEndReachedThreshold={2}
           onScroll={({ nativeEvent }) =>
-            pages.setScrolled(nativeEvent.contentOffset.y > SCROLLED_PT)
+            pages.setScrolled(nativeEvent.contentOffset.y > 0)
           }
         />
         {pages.arrivals !== null && (
@@ -98,7 +104,7 @@ export function PagedList({
                   : t("records.showLatest")
               }
               onPress={() => {
-                scrollToTop();
+                startAtTop();
                 pages.showArrivals();
               }}
             />

@@ -35,6 +35,7 @@ export type RecordPages = {
   /** Resolves to whether the server answered. */
   refresh(): Promise<boolean>;
   loadMore(): void;
+  scrolled: boolean;
   setScrolled(scrolled: boolean): void;
 };
 
@@ -90,7 +91,9 @@ export function useRecordPages(
 
   function show(latest: RecordPage): void {
     setReading((now) =>
-      now.key === key ? { key, answer: latest, page: latest } : now,
+      now.key === key
+        ? { ...now, answer: latest, page: latest, wantsMore: false }
+        : now,
     );
   }
 
@@ -136,6 +139,7 @@ export function useRecordPages(
       else if (!morePages) void further.refetch();
       else if (further.hasNextPage) void further.fetchNextPage();
     },
+    scrolled: Boolean(reading.scrolled),
     setScrolled(scrolled) {
       if (scrolled !== Boolean(reading.scrolled))
         setReading((now) => ({ ...now, scrolled }));

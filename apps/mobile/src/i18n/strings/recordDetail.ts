@@ -11,14 +11,13 @@ const en = {
   },
   aboutSpecies: "About {{name}}",
   idStatus: "Identification",
-  sync: "Sync",
   noWeather: "Not recorded",
   sample: "Sample reading, not measured",
   accuracy: "±{{metres, number}} m",
   obscuredForOthers:
-    "To protect this species, its place is shown only to within about 20 km.",
+    "To protect this species, its place is shown only to within about 20\u00a0km.",
   obscuredForOwner:
-    "To protect this species, others see its place only to within about 20 km.",
+    "To protect this species, others see its place only to within about 20\u00a0km.",
   tagRefused: "Not added to {{title}}: {{reason}}",
   someMission: "a mission",
   // It names no place: the owner sees the true one of a protected species.
@@ -38,13 +37,12 @@ const ko: typeof en = {
   },
   aboutSpecies: "{{name}} 종 정보",
   idStatus: "동정",
-  sync: "동기화",
   noWeather: "기록하지 않음",
   sample: "실제 관측값이 아닌 예시입니다",
   accuracy: "±{{metres, number}} m",
-  obscuredForOthers: "보호종이어서 위치를 약 20 km 범위로만 보여 줍니다.",
+  obscuredForOthers: "보호종이어서 위치를 약 20\u00a0km 범위로만 보여 줍니다.",
   obscuredForOwner:
-    "보호종이어서 다른 사람에게는 위치를 약 20 km 범위로만 보여 줍니다.",
+    "보호종이어서 다른 사람에게는 위치를 약 20\u00a0km 범위로만 보여 줍니다.",
   tagRefused: "{{title}}에 넣지 못했습니다: {{reason}}",
   someMission: "미션",
   shareText: "{{observer}} 님이 {{date}}에 기록한 {{name}}",
