@@ -1,4 +1,4 @@
-import { isInKorea, type Spot } from "@deulpan/domain";
+import { distanceKm, isInKorea, type Spot } from "@deulpan/domain";
 import { regionAt } from "@deulpan/regions";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -16,6 +16,9 @@ import { Button, Icon, Text } from "../base";
 import { ButtonField } from "../forms";
 import { Column, Row } from "../layout";
 import { PinPicker } from "../map";
+
+// The picker rounds what it shows to about a metre.
+const ROUNDING_KM = 0.002;
 
 export function PlaceField() {
   const { t } = useTranslation();
@@ -93,7 +96,7 @@ export function PlaceField() {
           lastPlace={lastPlace}
           onPick={(point) => {
             // Confirming the place as it stands keeps its accuracy.
-            const unmoved = point.lat === spot?.lat && point.lng === spot.lng;
+            const unmoved = spot && distanceKm(spot, point) < ROUNDING_KM;
             pin(unmoved ? spot : { ...point, accuracyM: null });
           }}
           onClose={() => setPicking(false)}
