@@ -17,7 +17,6 @@ export * from "./problems";
 export * from "./provenance";
 export * from "./recordSearch";
 export * from "./species";
-export { nameMatcher } from "./speciesKeys";
 export * from "./speciesPack";
 export * from "./user";
 export * from "./vocabulary";

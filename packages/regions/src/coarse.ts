@@ -20,7 +20,7 @@ export function regionBounds(code: string): Bounds | null {
   return outlines.length > 0 ? boundsOf(outlines) : null;
 }
 
-export type ProvinceOutline = { code: string; ring: Point[] };
+export type RegionOutline = { code: string; ring: Point[] };
 
 /** A ring for each 시도's mainland and each of its islands, largest first, so that Seoul is drawn over Gyeonggi. */
 export const provinceOutlines = once(() =>
@@ -29,6 +29,6 @@ export const provinceOutlines = once(() =>
 
 export const districtOutlines = once(() => districts().map(outlineOf));
 
-function outlineOf({ code, rings }: Piece): ProvinceOutline {
+function outlineOf({ code, rings }: Piece): RegionOutline {
   return { code, ring: rings[0].map(([lng, lat]) => ({ lat, lng })) };
 }

@@ -13,7 +13,7 @@ export type ListChanges = {
   added: number;
   updated: number;
   total: number;
-  protected: number;
+  protectedSpecies: StoredSpecies[];
   obscuredRecords: number;
 };
 
@@ -78,7 +78,7 @@ async function applyEntries(
     added,
     updated: changed.length - added,
     total: list.length,
-    protected: list.filter((one) => one.protectionGrade).length,
+    protectedSpecies: list.filter((one) => one.protectionGrade),
     obscuredRecords: await refreshProtection(trx),
   };
 }

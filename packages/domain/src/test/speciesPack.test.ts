@@ -1,11 +1,7 @@
 import fc from "fast-check";
 import { buildSpeciesName } from "../../fixtures";
-import {
-  encodeSpeciesPack,
-  nameMatcher,
-  openSpeciesPack,
-  taxonGroups,
-} from "..";
+import { encodeSpeciesPack, openSpeciesPack, taxonGroups } from "..";
+import { nameMatcher } from "../speciesKeys";
 
 function species(koreanName, scientificName, taxonGroup = "bird") {
   const id = scientificName.toLowerCase().replaceAll(" ", "-");

@@ -39,11 +39,7 @@ export function isMarked(cell: string): boolean {
 
 export function readGrade(cell: string): ProtectionGrade | null {
   if (!isMarked(cell)) return null;
-  // NFKC spells the Roman numerals Ⅰ and Ⅱ in letters.
-  const mark = cell
-    .normalize("NFKC")
-    .toUpperCase()
-    .match(/^[가-힣 ]*(II?|[12]) ?급?$/)?.[1];
+  const mark = cell.toUpperCase().match(/^[가-힣 ]*(II?|[12]) ?급?$/)?.[1];
   if (!mark) throw new Error(`"${cell}" is not a protection grade (I or II)`);
   return grades[mark];
 }

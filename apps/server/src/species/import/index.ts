@@ -22,8 +22,18 @@ export async function importSpecies(
   report(`Storing ${list.entries.length} species`);
   const changes = await importEntries(db, list.entries);
   report(
-    `Added ${changes.added} and updated ${changes.updated}. The list has ${changes.total} species, ${changes.protected} of them protected.`,
+    `Added ${changes.added} and updated ${changes.updated}. The list has ${changes.total} species, ${changes.protectedSpecies.length} of them protected.`,
   );
+  // The file may hold such a species under two new names, where it would have no grade.
+  const groups = new Set(list.entries.map((entry) => entry.taxonGroup));
+  const unmatched = changes.protectedSpecies
+    .filter((one) => !one.isImported && groups.has(one.taxonGroup))
+    .map((one) => one.koreanName);
+  if (unmatched.length > 0) {
+    report(
+      `Protected species kept, though the file does not name them: ${unmatched.join(", ")}`,
+    );
+  }
   report(`Records newly obscured: ${changes.obscuredRecords}`);
 }
 

@@ -41,12 +41,15 @@ function readCsv(bytes: Buffer): Sheet {
     );
   }
   function rowsOf(delimiter: string, to?: number): string[][] {
-    const options = { bom: true, relax_column_count: true, relax_quotes: true };
     const rows = parse(bytes, {
-      ...options,
+      bom: true,
       delimiter,
+      record_delimiter: ["\r\n", "\n", "\r"],
+      relax_column_count: true,
+      relax_quotes: true,
       to,
-      skip_records_with_error: Boolean(to),
+      // A trial with the wrong delimiter may trip over quotes.
+      skip_records_with_error: to !== undefined,
     });
     return rows.map((row) => row.map(tidy));
   }
@@ -56,9 +59,10 @@ function readCsv(bytes: Buffer): Sheet {
   return { name: null, rows: delimiter ? rowsOf(delimiter) : [] };
 }
 
+/** NFKC also spells full-width letters and the Roman numerals Ⅰ and Ⅱ plainly. */
 function tidy(cell: string): string {
   return cell
-    .normalize("NFC")
+    .normalize("NFKC")
     .replace(/[\s\p{Cc}\p{Cf}]+/gu, " ")
     .trim();
 }

@@ -104,6 +104,12 @@ test("no status is lost, and subspecies inherit their species' grade", async () 
   expect((await species("cervus-nippon")).protectionGrade).toBeNull();
 });
 
+test("the summary names the protected species that a group's list lacks", async () => {
+  expect(await importRows(",송이,Tricholoma matsutake,균류,")).toContain(
+    "does not name them: 화경솔밭버섯\n",
+  );
+});
+
 test("records of a species that becomes protected are obscured", async () => {
   const ann = await server.signUp();
   const record = await ann.record({

@@ -29,6 +29,7 @@ describe("a CSV file", () => {
       "with semicolons",
       CSV.replaceAll(",", ";").replace("boyciana", "boyciana Swinhoe, 1873"),
     ],
+    ["with mixed line ends", `${HEADER}\r\n${ROW}\n${ROW}\r`],
     ["with tabs", CSV.replaceAll(",", "\t")],
     ["in decomposed Hangul", CSV.normalize("NFD")],
     [
