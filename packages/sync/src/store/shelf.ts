@@ -40,8 +40,7 @@ export async function openShelf(context: Context, outbox: Outbox, copy: Copy) {
   }
 
   function note(name: string): void {
-    if (!name.startsWith(SPECIES_PACK_PREFIX))
-      indexOf(name).set(mediaIdOf(name), name);
+    indexOf(name).set(mediaIdOf(name), name);
   }
 
   /** Record ids by media id, newest record first. */
@@ -65,14 +64,31 @@ export async function openShelf(context: Context, outbox: Outbox, copy: Copy) {
     }
   }
 
-  async function remove(names: string[]): Promise<void> {
+  function announce(names: string[]): void {
     if (names.length === 0) return;
     const recordOf = syncedMedia();
-    for (const name of names) indexOf(name).delete(mediaIdOf(name));
     context.changed(
       names.flatMap((name) => recordOf.get(mediaIdOf(name)) ?? []),
     );
+  }
+
+  async function remove(names: string[]): Promise<void> {
+    for (const name of names) indexOf(name).delete(mediaIdOf(name));
+    announce(names);
     for (const name of names) await files.remove(name);
+  }
+
+  /** Another runtime, or the system, may have added or removed files. */
+  async function relist(): Promise<string[]> {
+    const before = new Set([...originals.values(), ...thumbnails.values()]);
+    const names = (await files.list()).filter(
+      (name) => !name.startsWith(SPECIES_PACK_PREFIX),
+    );
+    const added = names.filter((name) => !before.delete(name));
+    for (const name of before) indexOf(name).delete(mediaIdOf(name));
+    added.forEach(note);
+    announce([...before, ...added]);
+    return names;
   }
 
   function syncedOriginals(unsent: Set<string>): string[] {
@@ -111,7 +127,7 @@ export async function openShelf(context: Context, outbox: Outbox, copy: Copy) {
     return strays.filter((name) => now - seen[name] >= STRAY_GRACE_MS);
   }
 
-  (await files.list()).forEach(note);
+  await relist();
   for (const { media } of copy.all())
     media.forEach(({ id }) => claimed.add(id));
   for (const { attachments } of outbox.all()) claim([...attachments.values()]);
@@ -146,8 +162,7 @@ export async function openShelf(context: Context, outbox: Outbox, copy: Copy) {
 
     /** Bounds the synced originals and deletes what nothing uses. The copy must be up to date. */
     async tidy(): Promise<void> {
-      (await files.list()).forEach(note);
-      const held = [...originals.values(), ...thumbnails.values()];
+      const held = await relist();
       const unsent = await readUnsentFiles(storage);
       const synced = syncedMedia();
       const unused = held.filter(

@@ -1,0 +1,82 @@
+import {
+  createApiClient,
+  type ApiClient,
+  type ApiOptions,
+  type RawAnswer,
+} from "@deulpan/api-client";
+import axios, { type InternalAxiosRequestConfig } from "axios";
+import { multipartFrame } from "./http";
+
+export type WireRequest = {
+  method: string;
+  /** With its query. */
+  path: string;
+  headers: Record<string, string>;
+  body?: string | Buffer;
+  signal?: AbortSignal;
+  /** On an upload. */
+  upload?: { mediaId: string; onProgress: (sentBytes: number) => void };
+};
+
+/** Takes a request to the server, or loses it. Rejects when no answer comes. */
+export type Carry = (request: WireRequest) => Promise<RawAnswer>;
+
+const carriers = new Map<string | undefined, Carry>();
+let wires = 0;
+
+// Everything above the socket is the app's own code; only the socket is replaced.
+axios.defaults.adapter = async (config: InternalAxiosRequestConfig) => {
+  const carry = carriers.get(config.baseURL);
+  if (!carry) throw new Error("The wire is cut");
+  const { status, headers, body } = await carry({
+    method: String(config.method).toUpperCase(),
+    path: axios.getUri({ url: config.url, params: config.params }),
+    headers: config.headers.toJSON(true) as Record<string, string>,
+    body: config.data,
+    signal: config.signal as AbortSignal,
+  });
+  return { status, statusText: "", headers, data: body, config };
+};
+
+/** The real API client, with each request handed to `carry`. */
+export function connect(
+  carry: Carry,
+  disk: Map<string, Uint8Array>,
+  options: Omit<ApiOptions, "baseUrl" | "sendFile">,
+): ApiClient {
+  const baseUrl = `http://wire-${(wires += 1)}.invalid`;
+  carriers.set(baseUrl, carry);
+  return createApiClient({
+    ...options,
+    baseUrl,
+    async sendFile({ url, headers, fields, file, signal, onProgress }) {
+      const content = disk.get(file.name);
+      if (!content) throw new Error(`${file.name} is missing`);
+      const { contentType, head, tail } = multipartFrame(fields);
+      return carry({
+        method: "POST",
+        path: url.slice(baseUrl.length),
+        headers: { ...headers, "Content-Type": contentType },
+        body: Buffer.concat([head, content, tail]),
+        signal,
+        upload: { mediaId: fields.id, onProgress },
+      });
+    },
+  });
+}
+
+export function cutWires(): void {
+  carriers.clear();
+}
+
+/** A file store's download, over the same wire. */
+export async function fetchFile(
+  carry: Carry,
+  url: string,
+): Promise<Uint8Array> {
+  const { pathname, search } = new URL(url);
+  const request = { method: "GET", path: pathname + search, headers: {} };
+  const { status, body } = await carry(request);
+  if (status !== 200) throw new Error(`Download answered ${status}`);
+  return Buffer.from(body);
+}

@@ -1,0 +1,26 @@
+import { runTrial } from "../trial";
+import { useServer } from "./phone";
+
+const server = useServer();
+
+test.each([1, 21, 41])(
+  "twenty trials from seed %i end with exactly what the observer was told",
+  async (first) => {
+    const failed = [];
+    for (let seed = first; seed < first + 20; seed += 1) {
+      const { violation } = await runTrial(server, seed);
+      if (violation) failed.push({ seed, ...violation });
+    }
+    expect(failed).toEqual([]);
+  },
+);
+
+test("a seed replays the same events, and another seed does not", async () => {
+  async function eventsOf(seed) {
+    const { log } = await runTrial(server, seed);
+    return log.map((line) => line.split(" ")[0]);
+  }
+  const events = await eventsOf(7);
+  expect(await eventsOf(7)).toEqual(events);
+  expect(await eventsOf(8)).not.toEqual(events);
+});

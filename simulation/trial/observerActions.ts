@@ -1,0 +1,156 @@
+import { randomUUID } from "node:crypto";
+import type { Attachment, Notebook, RecordContent } from "@deulpan/sync";
+import { attach, buildContent } from "../rig";
+import { factsOf, Violation, type Facts } from "./model";
+import type { World } from "./world";
+
+type FormValues = { id: string; content: RecordContent };
+
+function attachOne({ dice, phone }: World): Attachment {
+  const kind = dice.weighted({ photo: 3, audio: 6, video: 1 });
+  return attach(phone.device.disk, kind);
+}
+
+async function perform(
+  world: World,
+  id: string,
+  change: (facts: Facts) => Facts,
+  action: () => Promise<void>,
+) {
+  const told = world.observer().model.expect(id, change);
+  const outcome = await world.outcomeOf(action());
+  world.note(outcome, id);
+  told(outcome);
+  return outcome;
+}
+
+// The screen's order is not used: it breaks ties by id, and ids are not seeded.
+function pickShown(world: World, tab: Notebook) {
+  const { records } = tab.snapshot();
+  const shown = world
+    .observer()
+    .model.ids()
+    .flatMap((id) => records.find((record) => record.id === id) ?? []);
+  return shown.length > 0 ? world.dice.pick(shown) : undefined;
+}
+
+/** Fills in a form, which is autosaved and may stay open through anything. */
+export async function openForm(world: World, tab: Notebook): Promise<void> {
+  const { dice } = world;
+  const observer = world.observer();
+  if (observer.formId) return;
+  const media = Array.from({ length: dice.pick([1, 1, 1, 2, 2, 3]) }, () =>
+    attachOne(world),
+  );
+  const visibility = dice.pick(["public", "private"] as const);
+  const values = {
+    id: randomUUID(),
+    content: buildContent({ media, visibility }),
+  };
+  const fileNames = media.map((item) => item.fileName);
+  const outcome = await world.outcomeOf(
+    tab.forms.store("new", { values, fileNames }),
+  );
+  if (outcome === "saved") observer.formId = values.id;
+}
+
+export async function save(world: World, tab: Notebook): Promise<void> {
+  await openForm(world, tab);
+  const observer = world.observer();
+  if (!observer.formId) return;
+  const loading = tab.forms.load("new");
+  if ((await world.outcomeOf(loading)) === "unanswered") return;
+  const values = (await loading)?.values as FormValues | undefined;
+  if (values?.id !== observer.formId) throw new Violation("lost form", values);
+
+  const { id, content } = values;
+  const taps = world.dice.chance(10) ? 2 : 1;
+  const outcome = await perform(
+    world,
+    id,
+    () => factsOf(content),
+    () =>
+      Promise.any(Array.from({ length: taps }, () => tab.save(id, content))),
+  );
+  if (outcome === "failed") return;
+  observer.formId = null;
+  if (outcome === "saved") await world.outcomeOf(tab.forms.discard("new"));
+}
+
+export async function editFields(world: World, tab: Notebook): Promise<void> {
+  const { dice } = world;
+  const record = pickShown(world, tab);
+  if (!record) return;
+  const changes = dice.pick([
+    { count: dice.between(1, 4) },
+    { count: dice.between(5, 999) },
+    { note: dice.pick(["", "울음소리만 들음", "two adults"]) },
+    { visibility: dice.pick(["public", "private"] as const) },
+  ]);
+  await perform(
+    world,
+    record.id,
+    (facts) => facts && { ...facts, ...changes },
+    () => tab.edit(record.id, changes),
+  );
+}
+
+export async function editMedia(world: World, tab: Notebook): Promise<void> {
+  const { dice, tabCount } = world;
+  const record = pickShown(world, tab);
+  if (!record) return;
+  const shown = record.media.map(({ id }) => ({ id }));
+  // Two tabs could otherwise remove the last two items, one each.
+  const removable = tabCount > 1 ? shown.slice(1) : shown;
+  const dropped =
+    shown.length > 1 && dice.chance(50) ? dice.pick(removable) : undefined;
+  const added = shown.length < 4 && dice.chance(60) ? [attachOne(world)] : [];
+  const media = [...shown.filter((item) => item !== dropped), ...added];
+  if (tabCount === 1 && dice.chance(30)) media.reverse();
+
+  const idsAfter = (before: string[]): string[] =>
+    tabCount === 1
+      ? media.map(({ id }) => id)
+      : [
+          ...before.filter((id) => id !== dropped?.id),
+          ...added.map(({ id }) => id),
+        ];
+  await perform(
+    world,
+    record.id,
+    (facts) => facts && { ...facts, mediaIds: idsAfter(facts.mediaIds) },
+    () => tab.edit(record.id, { media }),
+  );
+}
+
+export async function remove(world: World, tab: Notebook): Promise<void> {
+  const record = pickShown(world, tab);
+  if (record)
+    await perform(
+      world,
+      record.id,
+      () => null,
+      () => tab.remove(record.id),
+    );
+}
+
+export async function removeElsewhere(
+  world: World,
+  tab: Notebook,
+): Promise<void> {
+  const record = pickShown(world, tab);
+  if (!record?.onServer) return;
+  const { elsewhere, model, deletedElsewhere } = world.observer();
+  await elsewhere.observations.remove(record.id);
+  model.expect(record.id, () => null)("saved");
+  deletedElsewhere.add(record.id);
+}
+
+export async function retry(world: World, tab: Notebook): Promise<void> {
+  const record = pickShown(world, tab);
+  if (record) void tab.retry(record.id);
+}
+
+export async function clearStorage(world: World, tab: Notebook): Promise<void> {
+  await world.outcomeOf(tab.clearSyncedFiles());
+}
