@@ -69,7 +69,7 @@ export const groupColors: Record<TaxonGroup, string> = {
   mammal: "#92400e",
   bird: "#1d4ed8",
   amphibian_reptile: "#0f766e",
-  fish: "#0369a1",
+  fish: "#172554",
   insect: "#c2410c",
   other_invertebrate: "#7e22ce",
   fungus: "#be185d",

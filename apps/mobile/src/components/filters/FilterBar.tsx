@@ -62,7 +62,7 @@ export function FilterBar({ value, onChange, own, missions }: FilterBarProps) {
         ))}
       </ScrollView>
       {applied.length > 0 && (
-        <Row wrap style={styles.applied}>
+        <Row wrap style={{ paddingHorizontal: space.md, rowGap: 0 }}>
           {applied.map((facet) => {
             const text = values[facet] ?? titles[facet];
             return (
@@ -105,6 +105,5 @@ export function FilterBar({ value, onChange, own, missions }: FilterBarProps) {
 const styles = StyleSheet.create({
   bar: { paddingVertical: space.xs },
   facets: { paddingHorizontal: space.md, gap: space.sm },
-  applied: { paddingHorizontal: space.md, rowGap: 0 },
   clear: { paddingHorizontal: space.xs },
 });

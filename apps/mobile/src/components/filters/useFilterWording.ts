@@ -8,7 +8,8 @@ import { useObserverQuery } from "../../store/recordEndpoints";
 import { isYear, periodOf } from "./dateRanges";
 import type { FilterFacet, MissionChoice } from "./facets";
 
-const MOST_NAMED = 2;
+/** Beyond this many letters a chip names the first value and counts the rest. */
+const LONGEST_LIST = 18;
 
 export function useFacetTitles(): Record<FilterFacet, string> {
   const { t } = useTranslation();
@@ -75,7 +76,9 @@ function listed<Value>(
   values: Value[] = [],
   nameOf: (value: Value) => string,
 ): string {
-  return values.length > MOST_NAMED
-    ? `${nameOf(values[0])} +${values.length - 1}`
-    : values.map(nameOf).join(" · ");
+  const names = values.map(nameOf);
+  const all = names.join(" · ");
+  return names.length > 1 && all.length > LONGEST_LIST
+    ? `${names[0]} +${names.length - 1}`
+    : all;
 }

@@ -7,7 +7,7 @@ import { InlineError, Sheet } from "../feedback";
 import { Column, Row } from "../layout";
 import { MapCanvas } from "./MapCanvas";
 import { Dot } from "./Pin";
-import { COUNTRY, viewOf } from "./views";
+import { MAINLAND, viewOf } from "./views";
 
 type AreaPickerProps = {
   value: Point[] | null;
@@ -34,7 +34,7 @@ export function AreaPicker({ value, onPick, onClose }: AreaPickerProps) {
   return (
     <Sheet full title={t("map.areaTitle")} onClose={onClose}>
       <MapCanvas
-        initialBounds={value?.length ? viewOf(value) : COUNTRY}
+        initialBounds={value?.length ? viewOf(value) : MAINLAND}
         areas={corners.length > 1 ? [corners] : []}
         marks={corners.map((point, i) => ({
           id: String(i),

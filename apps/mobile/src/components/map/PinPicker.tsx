@@ -2,7 +2,7 @@ import { isInKorea, isWithin, type Bounds, type Point } from "@deulpan/domain";
 import { regionAt } from "@deulpan/regions";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
+import { Platform, ScrollView } from "react-native";
 import { useFormats } from "../../hooks";
 import type { MapHandle } from "../../platform/map";
 import { Button, Icon, Text } from "../base";
@@ -12,7 +12,7 @@ import { Column, Row } from "../layout";
 import { parseTyped, splitPair, toTyped, type TypedPoint } from "./coordinates";
 import { MapCanvas } from "./MapCanvas";
 import { Pin } from "./Pin";
-import { COUNTRY, viewAround } from "./views";
+import { MAINLAND, viewAround } from "./views";
 
 const axes = { lat: "map.latitude", lng: "map.longitude" } as const;
 
@@ -34,7 +34,7 @@ export function PinPicker({
   const { t } = useTranslation();
   const formats = useFormats();
   const map = useRef<MapHandle>(null);
-  const inSight = useRef<Bounds>(COUNTRY);
+  const inSight = useRef<Bounds>(MAINLAND);
   const [typed, setTyped] = useState(() => toTyped(value));
   const [submitted, setSubmitted] = useState(false);
   const { data: point, error } = parseTyped(typed);
@@ -70,50 +70,54 @@ export function PinPicker({
     <Sheet full title={t("map.pinTitle")} onClose={onClose}>
       <MapCanvas
         ref={map}
-        initialBounds={start ? viewAround(start) : COUNTRY}
+        initialBounds={start ? viewAround(start) : MAINLAND}
         marks={
           point && [{ id: "pin", point, label: t("map.pin"), icon: <Pin /> }]
         }
         onPress={(place) => setTyped(toTyped(place))}
         onSettle={({ bounds }) => (inSight.current = bounds)}
       />
-      <Column padded gap="sm">
-        <PlaceName point={point} />
-        <Row style={{ alignItems: "flex-start" }}>
-          {(["lat", "lng"] as const).map((axis) => (
-            <Column key={axis} fill>
-              <TextField
-                label={t(axes[axis])}
-                value={typed[axis]}
-                error={errorOf(axis)}
-                // Neither decimal pad has a minus sign.
-                keyboardType={
-                  Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric"
-                }
-                onChangeText={(text) =>
-                  type(splitPair(text) ?? { [axis]: text })
-                }
-                onBlur={() => reveal(point)}
-              />
-            </Column>
-          ))}
-        </Row>
-        {submitted && blank && (
-          <InlineError message={formats.problem("placeRequired")} />
-        )}
-        {lastPlace && (
-          <Button
-            kind="outlined"
-            icon="time-outline"
-            label={t("map.lastPlace")}
-            onPress={() => {
-              setTyped(toTyped(lastPlace));
-              reveal(lastPlace);
-            }}
-          />
-        )}
-        <Button label={t("map.usePlace")} onPress={submit} />
-      </Column>
+      <ScrollView keyboardShouldPersistTaps="handled" style={{ flexGrow: 0 }}>
+        <Column padded gap="sm">
+          <PlaceName point={point} />
+          <Row style={{ alignItems: "flex-start" }}>
+            {(["lat", "lng"] as const).map((axis) => (
+              <Column key={axis} fill>
+                <TextField
+                  label={t(axes[axis])}
+                  value={typed[axis]}
+                  error={errorOf(axis)}
+                  // Neither decimal pad has a minus sign.
+                  keyboardType={
+                    Platform.OS === "ios"
+                      ? "numbers-and-punctuation"
+                      : "numeric"
+                  }
+                  onChangeText={(text) =>
+                    type(splitPair(text) ?? { [axis]: text })
+                  }
+                  onBlur={() => reveal(point)}
+                />
+              </Column>
+            ))}
+          </Row>
+          {submitted && blank && (
+            <InlineError message={formats.problem("placeRequired")} />
+          )}
+          {lastPlace && (
+            <Button
+              kind="outlined"
+              icon="time-outline"
+              label={t("map.lastPlace")}
+              onPress={() => {
+                setTyped(toTyped(lastPlace));
+                reveal(lastPlace);
+              }}
+            />
+          )}
+          <Button label={t("map.usePlace")} onPress={submit} />
+        </Column>
+      </ScrollView>
     </Sheet>
   );
 }

@@ -2,13 +2,16 @@ import { boundsAround, type Bounds, type Point } from "@deulpan/domain";
 import { districtOutlines, provinceOutlines } from "@deulpan/regions";
 import { boundsOf } from "../../platform/map";
 
-/** From Baengnyeongdo to Ulleungdo would leave the mainland small, so this frames the mainland and Jeju. */
+/** From Baengnyeongdo to Dokdo. */
 export const COUNTRY: Bounds = {
-  west: 125.7,
+  west: 124.4,
   south: 33,
-  east: 130,
+  east: 132.1,
   north: 38.75,
 };
+
+/** With Jeju. It fills a phone's screen, which suits placing a point by finger. */
+export const MAINLAND: Bounds = { ...COUNTRY, west: 125.7, east: 130 };
 
 const NEIGHBOURHOOD_KM = 5;
 const MARGIN = 0.12;

@@ -7,7 +7,7 @@ import { GroupLabel } from "../species";
 
 type LegendProps = { points: MapPoint[] };
 
-/** The colours that the map shows just now. */
+/** The colours of the groups around the viewport. */
 export function Legend({ points }: LegendProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();

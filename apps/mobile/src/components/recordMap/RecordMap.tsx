@@ -1,4 +1,5 @@
 import type { Point, RecordFilter } from "@deulpan/domain";
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -40,6 +41,7 @@ export function RecordMap({ filter, area, nearObserver }: RecordMapProps) {
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [previewed, setPreviewed] = useState<Cluster | null>(null);
   const [spot, setSpot] = useState<RecordFilter | null>(null);
+  const focused = useIsFocused();
   const result = useMapPoints(filter, viewport);
   const findSpot = useSpotFinder(filter);
   const { areas, frame } = useArea(
@@ -119,11 +121,11 @@ export function RecordMap({ filter, area, nearObserver }: RecordMapProps) {
       {previewed?.id && (
         <PreviewCard id={previewed.id} onClose={() => setPreviewed(null)} />
       )}
-      {spot && (
+      {/* The list makes way for a record, and returns with the map. */}
+      {spot && focused && (
         <Sheet full title={t("map.spotTitle")} onClose={() => setSpot(null)}>
           <RecordQueryList
             filter={spot}
-            onOpen={() => setSpot(null)}
             empty={<Notice icon="location-outline" message={empty} />}
           />
         </Sheet>

@@ -21,6 +21,8 @@ type LandProps = Size & {
   colors: Colors;
   nameOf: MapProps["nameOf"];
   areas?: Point[][];
+  /** Where markers stand. */
+  taken: Point[];
 };
 
 /** Coasts, borders and names, from the bundled boundaries. */
@@ -29,6 +31,7 @@ export const Land = memo(function Land({
   colors,
   nameOf,
   areas = [],
+  taken,
   ...size
 }: LandProps) {
   const { zoom } = camera;
@@ -40,7 +43,7 @@ export const Land = memo(function Land({
   const named = zoom >= FROM_ZOOM.districtNames ? districts : provinces;
   const names =
     zoom >= FROM_ZOOM.provinceNames
-      ? placeNames(named, nameOf, camera, size)
+      ? placeNames(named, { nameOf, taken }, camera, size)
       : [];
 
   return (

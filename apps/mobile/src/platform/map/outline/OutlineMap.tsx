@@ -126,6 +126,7 @@ export function OutlineMap({
                   colors={colors}
                   nameOf={nameOf}
                   areas={areas}
+                  taken={clusters}
                 />
               </View>
             </View>

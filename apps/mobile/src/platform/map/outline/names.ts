@@ -1,58 +1,76 @@
-import type { Region } from "@deulpan/domain";
+import type { Point, Region } from "@deulpan/domain";
 import { regionByCode } from "@deulpan/regions";
-import { toScreen, type Camera, type XY } from "../camera";
+import { project, toScreen, type Camera, type XY } from "../camera";
 import type { Size } from "../types";
 import type { RegionShape, Shape } from "./shapes";
 
 export const NAME_SIZE = 12;
 
-const LINE = NAME_SIZE + 6;
-/** Where a name's place is taken, it tries a line or two off. */
-const SHIFTS = [0, LINE, -LINE, 2 * LINE];
+const LINE = NAME_SIZE + 4;
+const MARKER = 36;
+/** Where a name's place is taken, it tries a little above and below. */
+const SHIFTS = [0, 0.8, -0.8, 1.7, -1.7].map((lines) => lines * LINE);
+/** How far a name may stray, as a share of its region's height. */
+const MOST_SHIFT = 0.3;
 
-type PlacedName = XY & { code: string; text: string; width: number };
+type Box = XY & Size;
+type PlacedName = Box & { code: string; text: string };
+
+type Naming = {
+  nameOf: (region: Region) => string;
+  /** Where markers stand, which would hide a name. */
+  taken: Point[];
+};
 
 /** A name for each region that has room for one, on its largest piece. */
 export function placeNames(
   shapes: RegionShape[],
-  nameOf: (region: Region) => string,
+  { nameOf, taken }: Naming,
   camera: Camera,
   size: Size,
 ): PlacedName[] {
-  const largest = new Map<string, RegionShape>();
-  for (const shape of shapes) {
-    const rival = largest.get(shape.code);
-    if (!rival || boxArea(shape) > boxArea(rival))
-      largest.set(shape.code, shape);
-  }
+  const markers = taken.map((point): Box => {
+    const centre = toScreen(project(point), camera, size);
+    return { ...centre, width: MARKER, height: MARKER };
+  });
+  const names: PlacedName[] = [];
 
-  const placed: PlacedName[] = [];
-  // Small regions first: a large one has room to make way.
-  const bySize = [...largest.values()].sort((a, b) => boxArea(a) - boxArea(b));
-  for (const shape of bySize) {
+  for (const shape of largestPieces(shapes)) {
     const region = regionByCode(shape.code);
     if (!region) continue;
     const text = nameOf(region);
     const width = widthOf(text);
     const start = toScreen(shape.start, camera, size);
     const end = toScreen(shape.end, camera, size);
-    if (end.x - start.x < (region.parentCode ? width * 0.8 : LINE / 2))
-      continue;
+    if (region.parentCode && end.x - start.x < width * 0.8) continue;
 
-    const { x, y: middle } = toScreen(centroidOf(shape), camera, size);
-    const y = SHIFTS.map((shift) => middle + shift).find(
-      (line) =>
-        line > start.y &&
-        line < end.y &&
-        placed.every(
-          (other) =>
-            Math.abs(other.y - line) >= LINE - 2 ||
-            Math.abs(other.x - x) > (other.width + width) / 2,
-        ),
-    );
-    if (y !== undefined) placed.push({ code: shape.code, text, width, x, y });
+    const { x, y } = toScreen(centroidOf(shape), camera, size);
+    const box = SHIFTS.filter(
+      (shift) => Math.abs(shift) <= (end.y - start.y) * MOST_SHIFT,
+    )
+      .map((shift): Box => ({ x, y: y + shift, width, height: LINE }))
+      .find((one) => ![...markers, ...names].some((other) => meet(one, other)));
+    if (box) names.push({ ...box, code: shape.code, text });
   }
-  return placed;
+  return names;
+}
+
+/** In order of code, which puts the cities before the provinces that have room to make way. */
+function largestPieces(shapes: RegionShape[]): RegionShape[] {
+  const largest = new Map<string, RegionShape>();
+  for (const shape of shapes) {
+    const rival = largest.get(shape.code);
+    if (!rival || boxArea(shape) > boxArea(rival))
+      largest.set(shape.code, shape);
+  }
+  return [...largest.values()].sort((a, b) => Number(a.code) - Number(b.code));
+}
+
+function meet(a: Box, b: Box): boolean {
+  return (
+    Math.abs(a.x - b.x) < (a.width + b.width) / 2 &&
+    Math.abs(a.y - b.y) < (a.height + b.height) / 2
+  );
 }
 
 function boxArea({ start, end }: Shape): number {
