@@ -1,5 +1,6 @@
 import { authRoutes, linkRoutes, profileRoutes } from "./accounts";
 import { commentRoutes } from "./comments";
+import { deleteAccountRoute } from "./deleteAccount";
 import { healthRoutes } from "./health";
 import type { Api } from "./http";
 import { liveRoutes } from "./live";
@@ -18,6 +19,7 @@ export async function addRoutes(app: Api, services: Services): Promise<void> {
   authRoutes(app, services);
   linkRoutes(app, services);
   profileRoutes(app, services);
+  deleteAccountRoute(app, services);
   mediaRoutes(app, services);
   observationRoutes(app, services, services.live.recordChanged);
   browseRoutes(app, services);

@@ -2,6 +2,7 @@ import { Command } from "commander";
 import { version } from "../installation";
 import { addDemoCommand } from "./demo";
 import { addImportSpeciesCommand } from "./importSpecies";
+import { addBackupCommand } from "./backup";
 import { addServeCommand } from "./serve";
 
 const program = new Command("deulpan")
@@ -14,6 +15,7 @@ const program = new Command("deulpan")
 addServeCommand(program);
 addDemoCommand(program);
 addImportSpeciesCommand(program);
+addBackupCommand(program);
 
 try {
   await program.parseAsync();

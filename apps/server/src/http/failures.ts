@@ -72,5 +72,7 @@ export function answerFailure(
   if (status >= 500 && cause)
     request.log.error({ err: cause }, body.error.code);
   if (retryAfterS) reply.header("Retry-After", retryAfterS);
+  // Fastify would hang up on a body that is too large, and its sender would never read why.
+  reply.removeHeader("Connection");
   reply.code(status).type("application/json").send(body);
 }

@@ -12,7 +12,7 @@ export async function flushToDisk(fileOrFolder: string): Promise<void> {
 }
 
 // Windows cannot flush a folder; NTFS journals the change itself.
-async function flushFolder(folder: string): Promise<void> {
+export async function flushFolder(folder: string): Promise<void> {
   if (process.platform !== "win32") await flushToDisk(folder);
 }
 

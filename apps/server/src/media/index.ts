@@ -2,3 +2,5 @@ export * from "./claims";
 export * from "./library";
 export * from "./routes";
 export { avatarUrlOf, type MediaViewRow } from "./view";
+export { fileNamesOf } from "./fileNames";
+export { flushFolder, flushToDisk, nullIfMissing } from "./folderStore";

@@ -3,6 +3,8 @@ import {
   Conversion,
   FilePathSource,
   Input,
+  Logging,
+  LogLevel,
   MovOutputFormat,
   MP3,
   Mp3OutputFormat,
@@ -36,6 +38,9 @@ const outputFormats = new Map<InputFormat, OutputFormat>([
   [MP3, new Mp3OutputFormat()],
   [WAVE, new WavOutputFormat()],
 ]);
+
+// What is wrong with a clip goes to its sender, not to the console.
+Logging.level = LogLevel.Silent;
 
 const CUT_SHORT_S = 0.5;
 const inTurn = pLimit(2);
@@ -90,7 +95,6 @@ async function repack(
       output: new Output({ format, target: fileTarget(file) }),
       tags: {},
       copy: { mode: "forced", shiftTolerance: Infinity },
-      showWarnings: false,
     });
     // A spare track may go, such as an iPhone's spatial sound beside its stereo.
     const kept = conversion.utilizedTracks.map((track) => track.type);

@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 import { hasReference, referencePath } from "@deulpan/domain/reference";
 import sharp from "sharp";
 import { useServer } from "../../../test/harness";
-import { inspectClip } from "./samples";
+import { inspectClip } from "../../../test/clips";
 
 const read = (file) => readFileSync(referencePath(`media/${file}`));
 

@@ -5,8 +5,8 @@ import { MovOutputFormat, WebMOutputFormat } from "mediabunny";
 import sharp from "sharp";
 import { thumbHashToAverageRGBA } from "thumbhash";
 import { makePhoto, useServer } from "../../../test/harness";
-import { inspectClip, makeClip } from "./samples";
-import { storedFiles } from "./storedFiles";
+import { inspectClip, makeClip } from "../../../test/clips";
+import { storedFiles } from "../../../test/storedFiles";
 
 const server = useServer();
 let ann;

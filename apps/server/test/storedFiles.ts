@@ -1,4 +1,4 @@
-import type { TestServer } from "../../../test/harness";
+import type { TestServer } from "./harness";
 
 /** The name of every file in the store, whether or not a row points to it. */
 export async function storedFiles({ services: { db, media } }: TestServer) {

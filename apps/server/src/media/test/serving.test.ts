@@ -1,0 +1,173 @@
+import { cp, mkdir, readdir, writeFile } from "node:fs/promises";
+import { jest } from "@jest/globals";
+import { makeClip } from "../../../test/clips";
+import { embedded, startTestServer, useServer } from "../../../test/harness";
+import { storedFiles } from "../../../test/storedFiles";
+
+const DAY_MS = 86_400_000;
+const server = useServer();
+let ann;
+beforeAll(async () => {
+  ann = await server.signUp();
+});
+afterEach(() => jest.restoreAllMocks());
+
+const statusOf = async (url) => (await server.guest.get(url)).status;
+const urlsOf = ({ url, thumbUrl, smallThumbUrl }) => [
+  url,
+  thumbUrl,
+  smallThumbUrl,
+];
+const statusesOf = (media) => Promise.all(urlsOf(media).map(statusOf));
+
+describe("who is served", () => {
+  test("media that are not yet posted need their own signature", async () => {
+    const [photo, other] = [await ann.photo(), await ann.photo()];
+    expect(await statusesOf(photo)).toEqual([200, 200, 200]);
+    for (const url of [
+      `/media/${photo.id}`,
+      `/media/${photo.id}/thumb`,
+      photo.url.replace(photo.id, other.id),
+      photo.url.replace("expires=", "expires=9"),
+      photo.url.slice(0, -1),
+    ]) {
+      expect(await statusOf(url)).toBe(404);
+    }
+  });
+
+  test("a signature holds for a day, and not for two", async () => {
+    const { url } = await ann.photo();
+    const now = Date.now();
+    const clock = jest
+      .spyOn(Date, "now")
+      .mockReturnValue(now + DAY_MS - 60_000);
+    expect(await statusOf(url)).toBe(200);
+    clock.mockReturnValue(now + 2 * DAY_MS);
+    expect(await statusOf(url)).toBe(404);
+  });
+
+  test("a record that turns private stops being served, but for its owner's new addresses", async () => {
+    const { id, media } = await ann.record();
+    expect(await statusesOf(media[0])).toEqual([200, 200, 200]);
+    const { headers } = await server.guest.get(media[0].url);
+    expect(headers["cache-control"]).toMatch(/^private/);
+    const revalidate = () =>
+      server.guest.get(media[0].url, { "If-None-Match": headers.etag });
+    expect((await revalidate()).status).toBe(304);
+
+    const { body } = await ann.patch(`/observations/${id}`, {
+      visibility: "private",
+    });
+    expect(await statusesOf(media[0])).toEqual([404, 404, 404]);
+    expect((await revalidate()).status).toBe(404);
+    expect(await statusesOf(body.media[0])).toEqual([200, 200, 200]);
+
+    await ann.delete(`/observations/${id}`);
+    expect(await statusesOf(body.media[0])).toEqual([404, 404, 404]);
+  });
+});
+
+describe("Range", () => {
+  let clip, whole;
+  beforeAll(async () => {
+    clip = (await ann.upload(await makeClip())).body;
+    whole = (await server.guest.get(clip.url)).body;
+  });
+
+  test.each([
+    ["0-1", 0, 2],
+    ["100-", 100, undefined],
+    ["-10", -10, undefined],
+    ["10-999999999", 10, undefined],
+  ])("bytes=%s gives that part", async (range, start, end) => {
+    const { status, headers, body } = await server.guest.get(clip.url, {
+      Range: `bytes=${range}`,
+    });
+    const first = start < 0 ? whole.length + start : start;
+    expect(status).toBe(206);
+    expect(body).toEqual(whole.subarray(start, end));
+    expect(headers["content-range"]).toBe(
+      `bytes ${first}-${first + body.length - 1}/${whole.length}`,
+    );
+  });
+
+  test("past the end is 416, and a malformed one is ignored", async () => {
+    const past = await server.guest.get(clip.url, {
+      Range: `bytes=${whole.length}-`,
+    });
+    expect([past.status, past.headers["content-range"]]).toEqual([
+      416,
+      `bytes */${whole.length}`,
+    ]);
+    expect(
+      (await server.guest.get(clip.url, { Range: "nonsense" })).body,
+    ).toEqual(whole);
+  });
+
+  test("HEAD gives the length, and a clip has no thumbnail", async () => {
+    expect((await server.guest.call("HEAD", clip.url)).headers).toMatchObject({
+      "content-length": String(whole.length),
+      "accept-ranges": "bytes",
+    });
+    expect(await statusOf(clip.url.replace("?", "/thumb?"))).toBe(404);
+  });
+});
+
+describe("the sweep", () => {
+  const sweepIn = (days) =>
+    server.services.media.sweep(Date.now() + days * DAY_MS);
+
+  test("takes media that nothing claimed within a week, which can then be sent again", async () => {
+    const { media } = await ann.record();
+    const { avatarUrl } = (
+      await ann.patch("/me", { avatar: await ann.photo() })
+    ).body;
+    const waiting = await ann.photo();
+    await sweepIn(6);
+    expect(await statusOf(waiting.url)).toBe(200);
+
+    await sweepIn(8);
+    expect(await storedFiles(server)).toHaveLength(6);
+    expect([await statusOf(media[0].url), await statusOf(avatarUrl)]).toEqual([
+      200, 200,
+    ]);
+    await expect(ann.record({ media: [waiting] })).rejects.toThrow(
+      new RegExp(`media_missing.*${waiting.storagePath}`),
+    );
+    expect((await ann.upload(undefined, { id: waiting.id })).status).toBe(201);
+    await ann.record({ media: [waiting] });
+  });
+
+  test("takes what a kill left behind, but nothing that may be under way", async () => {
+    const before = await storedFiles(server);
+    const { id } = await ann.photo();
+    await server.services.db.deleteFrom("media").where("id", "=", id).execute();
+    const incoming = `${server.env.DATA_DIR}/incoming`;
+    await mkdir(`${incoming}/cut`);
+    await writeFile(`${incoming}/cut/upload`, "half");
+
+    await sweepIn(0);
+    expect(await storedFiles(server)).toHaveLength(before.length + 3);
+    expect(await readdir(incoming)).toEqual(["cut"]);
+
+    await sweepIn(1);
+    expect(await storedFiles(server)).toEqual(before);
+    expect(await readdir(incoming)).toEqual([]);
+  });
+
+  test("deletes nothing when the server is started on another database", async () => {
+    const owner = await startTestServer(embedded);
+    const stranger = await startTestServer(embedded);
+    await (await owner.signUp()).record();
+    await cp(`${owner.env.DATA_DIR}/media`, `${stranger.env.DATA_DIR}/media`, {
+      recursive: true,
+    });
+    const list = () =>
+      readdir(`${stranger.env.DATA_DIR}/media`, { recursive: true });
+    const before = await list();
+
+    await stranger.services.media.sweep(Date.now() + 30 * DAY_MS);
+    expect(await list()).toEqual(before);
+    await Promise.all([owner.close(), stranger.close()]);
+  });
+});
