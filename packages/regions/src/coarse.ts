@@ -1,8 +1,8 @@
-import { regionCovers, type Bounds, type Point } from "@deulpan/domain";
+import type { Point } from "@deulpan/domain";
 import { topologyJson } from "../generated/coarse";
 import { createLocator } from "./locator";
 import { once } from "./once";
-import { boundsOf, readPieces, type Piece } from "./pieces";
+import { readPieces, type Piece } from "./pieces";
 import { reachKmAt } from "./reach";
 
 const districts = once(() => readPieces(topologyJson, "districts"));
@@ -11,13 +11,6 @@ const locator = once(() => createLocator(districts()));
 /** The 시군구 of a record that the server has not seen yet. Near a border, the server's answer may differ. */
 export function regionAt(point: Point): string | null {
   return locator().locate(point, reachKmAt(point));
-}
-
-export function regionBounds(code: string): Bounds | null {
-  const outlines = districts()
-    .filter((piece) => regionCovers(code, piece.code))
-    .flatMap((piece) => piece.rings[0]);
-  return outlines.length > 0 ? boundsOf(outlines) : null;
 }
 
 export type RegionOutline = { code: string; ring: Point[] };

@@ -1,4 +1,4 @@
-import { isWithin, obscuredPoint, polygonHolds } from "@deulpan/domain";
+import { obscuredPoint, polygonHolds } from "@deulpan/domain";
 import { hasReference, readReferenceCsv } from "@deulpan/domain/reference";
 import * as phone from "..";
 import * as server from "../../detailed";
@@ -54,10 +54,12 @@ test("a city inside a province is drawn over it", () => {
   expect(layers.at(-1)?.code).toBe("11");
 });
 
-test("a region's bounds take in its remote islands", () => {
-  expect(isWithin(DOKDO, phone.regionBounds("47")!)).toBe(true);
-  expect(isWithin(UPO, phone.regionBounds("47940")!)).toBe(false);
-  expect(phone.regionBounds("99")).toBeNull();
+test("remote islets are drawn", () => {
+  const rings = phone.provinceOutlines().map(({ ring }) => ring);
+  expect(
+    rings.some((ring) => polygonHolds(ring, { lat: 33.1172, lng: 126.2675 })),
+  ).toBe(true);
+  expect(rings.some((ring) => ring[0].lng > 131.8)).toBe(true);
 });
 
 (hasReference ? describe : describe.skip)("against REFERENCE_DATA", () => {
