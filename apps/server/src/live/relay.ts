@@ -5,7 +5,8 @@ import type { Logger } from "pino";
 import type { Db } from "../db";
 import type { Notice } from "./watchers";
 
-const CHANNEL = "deulpan_live";
+// Numbered, so that instances of two releases never misread each other.
+const CHANNEL = "deulpan_live_1";
 const RECONNECT_MS = 500;
 const PROBE_MS = 10_000;
 

@@ -42,7 +42,7 @@ export function recordPage(record: Observation, origin: string): SharedPage {
       title: name,
       description,
       url: `${origin}/r/${record.id}`,
-      image: photo && origin + photo.url,
+      image: photo && origin + photo.thumbUrl,
     },
     html`${showMedia(photo ?? media[0], name)}
       <h1>${name}</h1>
