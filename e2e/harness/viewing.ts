@@ -1,0 +1,79 @@
+import { expect } from "@playwright/test";
+import type { App } from "./app";
+
+const SAMPLE_RATE = 8000;
+
+/** A silent mono WAV. */
+export function makeSound(seconds: number) {
+  const samples = Buffer.alloc(2 * SAMPLE_RATE * seconds);
+  const header = Buffer.alloc(44);
+  header.write("RIFF", 0);
+  header.writeUInt32LE(36 + samples.length, 4);
+  header.write("WAVEfmt ", 8);
+  [16, 0x10001, SAMPLE_RATE, 2 * SAMPLE_RATE, 0x100002].forEach((field, i) =>
+    header.writeUInt32LE(field, 16 + 4 * i),
+  );
+  header.write("data", 36);
+  header.writeUInt32LE(samples.length, 40);
+  return Buffer.concat([header, samples]);
+}
+
+/** Posts `count` records, each with a tiny sound unless `describe` gives it media. */
+export async function postRecords(person, count, describe?) {
+  const sound = makeSound(0.01);
+  let next = 0;
+  async function post() {
+    while (next < count) {
+      const n = next++;
+      const fields = await describe?.(n);
+      const media = fields?.media ?? [(await person.upload(sound)).body];
+      await person.record({ ...fields, media });
+    }
+  }
+  await Promise.all(Array.from({ length: 8 }, post));
+}
+
+/** Starts the app afresh with no signal. A phone holds the app's own files, so those are still served. */
+export async function coldStartOffline(app: App, route: string) {
+  await app.page.route("**/app/**", async (request) =>
+    request.fulfill({ response: await request.fetch() }),
+  );
+  await app.page.addInitScript(() =>
+    Object.defineProperty(navigator, "onLine", { value: false }),
+  );
+  await app.setOffline(true);
+  await app.open(route);
+}
+
+/** What a person does with the list on screen. */
+export function driveList({ page, records }: App) {
+  const list = page.getByTestId("record-list").filter({ visible: true });
+  return {
+    /** Scrolls down until the row is mounted, then brings it to the middle. Answers the most rows that were ever mounted. */
+    async scrollTo(row) {
+      let mostMounted = 0;
+      await expect(async () => {
+        mostMounted = Math.max(mostMounted, await records().count());
+        if ((await row.count()) === 0) {
+          await list.evaluate(scrollOneScreen);
+          throw new Error("The row is further down");
+        }
+      }).toPass({ intervals: [0], timeout: 90_000 });
+      await row.evaluate((element) =>
+        element.scrollIntoView({ block: "center" }),
+      );
+      await expect(row).toBeInViewport();
+      return mostMounted;
+    },
+    scrollToShare: (share: number) =>
+      list.evaluate(
+        (element, share) => (element.scrollTop = share * element.scrollHeight),
+        share,
+      ),
+  };
+}
+
+async function scrollOneScreen(list: Element) {
+  list.scrollTop += list.clientHeight;
+  await new Promise((drawn) => setTimeout(drawn, 40));
+}
