@@ -15,7 +15,7 @@ import { logAnswer } from "./http/logging";
 import { publishOpenApi } from "./http/openApi";
 import { limitWrites } from "./http/writeLimit";
 import { browserBuildDir, version } from "./installation";
-import { acceptSockets } from "./live";
+import { acceptSockets, SocketAwareRequest } from "./live";
 import { addRoutes } from "./routes";
 import type { Services } from "./services";
 
@@ -28,6 +28,7 @@ export async function buildApp(services: Services): Promise<Api> {
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: services.config.trustedProxies,
     bodyLimit: limits.jsonBytes,
+    http: { IncomingMessage: SocketAwareRequest },
     connectionTimeout: SILENCE_MS,
     // While closing, a request that is already on its way is answered as usual.
     return503OnClosing: false,

@@ -1,3 +1,4 @@
+import { IncomingMessage } from "node:http";
 import { LIVE_BEARER_PROTOCOL } from "@deulpan/domain";
 import websocket from "@fastify/websocket";
 import type { WebSocket } from "ws";
@@ -8,6 +9,23 @@ const HEARTBEAT_MS = 25_000;
 // Watchers only listen.
 const INBOUND_BYTES = 1024;
 const CLOSE_WAIT_MS = 2000;
+
+const offersUpgrade = new WeakSet<IncomingMessage>();
+
+/**
+ * Once a server takes WebSockets, Node treats every offer to upgrade as one.
+ * Java's HTTP client offers HTTP/2 that way on ordinary calls, and needs an ordinary answer.
+ */
+export class SocketAwareRequest extends IncomingMessage {
+  get upgrade(): boolean {
+    return offersUpgrade.has(this) && this.headers.upgrade !== "h2c";
+  }
+
+  set upgrade(isOffered: boolean) {
+    if (isOffered) offersUpgrade.add(this);
+    else offersUpgrade.delete(this);
+  }
+}
 
 /** Goes before the session hook, which then finds a browser's token where it looks for any other. */
 export async function acceptSockets(app: Api): Promise<void> {

@@ -62,7 +62,7 @@ export function recordPage(record: Observation, origin: string): SharedPage {
 export function missionPage(mission: Mission, origin: string): SharedPage {
   const { title, startDate, endDate, owner } = mission;
   const description = [
-    `${startDate} – ${endDate ?? ""}`.trim(),
+    `${startDate} ~ ${endDate ?? ""}`.trim(),
     owner?.displayName,
     mission.state === "closed" && "종료 · Closed",
   ]

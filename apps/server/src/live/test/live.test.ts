@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
+import { request } from "node:http";
 import { LIVE_GONE_CODE, liveEventSchema } from "@deulpan/domain";
 import { jest } from "@jest/globals";
 import { signUpAll, species, watch } from "../../../test/community";
@@ -139,6 +140,20 @@ test("a watcher that stops answering heartbeats is dropped", async () => {
     await once(alive.socket, "pong");
   }
   expect(await silent.closed).toBe(1006);
+});
+
+test("an ordinary call that offers HTTP/2 is not taken for a socket", async () => {
+  const call = request(`${server.url}${path}/comments`, {
+    method: "POST",
+    headers: {
+      ...byHeader(b).headers,
+      "Content-Type": "application/json",
+      Connection: "Upgrade, HTTP2-Settings",
+      Upgrade: "h2c",
+    },
+  }).end(JSON.stringify({ text: "From Java" }));
+  const [answer] = await once(call, "response");
+  expect(answer.resume().statusCode).toBe(201);
 });
 
 test("stopping the server closes its sockets, so that clients reconnect", async () => {
