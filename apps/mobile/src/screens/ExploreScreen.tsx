@@ -14,6 +14,7 @@ import { RecordMap } from "../components/recordMap";
 import { RecordQueryList } from "../components/records";
 import { useAppNavigation } from "../hooks";
 import { useExploreFilter } from "../hooks/explore/useExploreFilter";
+import { useFreshCounts } from "../hooks/explore/useFreshCounts";
 
 const views = ["list", "map"] as const;
 
@@ -21,6 +22,7 @@ export function ExploreScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [filter, setFilter] = useExploreFilter();
+  useFreshCounts();
   const [view, setView] = useState<(typeof views)[number]>("list");
 
   useLayoutEffect(() => {

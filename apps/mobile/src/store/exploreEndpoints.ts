@@ -8,6 +8,9 @@ import type {
 } from "@deulpan/domain";
 import { api } from "./api";
 import { attempt, serverApi } from "./serverApi";
+import { store } from "./store";
+
+const COUNTS = { type: "Records", id: "counts" } as const;
 
 export const {
   useRecordSummaryQuery,
@@ -20,19 +23,24 @@ export const {
   endpoints: (build) => ({
     recordSummary: build.query<RecordSummary, RecordFilter>({
       queryFn: (filter) => attempt(api.observations.summary(filter)),
-      providesTags: ["Records"],
+      providesTags: [COUNTS],
     }),
     mapPoints: build.query<RecordMap, { filter: RecordFilter; zoom: number }>({
       queryFn: ({ filter, zoom }) =>
         attempt(api.observations.map(filter, zoom)),
-      providesTags: ["Records"],
+      providesTags: [COUNTS],
     }),
     speciesDetail: build.query<SpeciesDetail, string>({
       queryFn: (id) => attempt(api.species.get(id)),
-      providesTags: ["Records"],
+      providesTags: [COUNTS],
     }),
     observers: build.query<Page<User>, string>({
       queryFn: (name) => attempt(api.users.search(name)),
     }),
   }),
 });
+
+/** Reads the totals, charts and map points again, and leaves the lists where they are. */
+export function refreshCounts(): void {
+  store.dispatch(serverApi.util.invalidateTags([COUNTS]));
+}
