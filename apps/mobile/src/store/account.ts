@@ -37,9 +37,15 @@ export async function beginSession({ token, user }: Session): Promise<void> {
 
   await secureToken.write(token);
   await writeStored(storageKeys.account, user);
-  if (!currentNotebook()) await openNotebookOf(user);
   store.dispatch(sessionChanged({ account: user, token }));
   store.dispatch(serverApi.util.resetApiState());
+  try {
+    if (!currentNotebook()) await openNotebookOf(user);
+  } catch (error) {
+    // Signed in without its notebook, the app would look empty and could not save.
+    await leaveAccount("signOut");
+    throw error;
+  }
   void currentNotebook()?.syncNow();
 }
 

@@ -1,9 +1,13 @@
 import {
+  Platform,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from "react-native";
 import { typography, type Colors } from "../../constants";
 import { useTheme } from "../../hooks";
+
+// Korean breaks between words, not inside them. iOS is told so by a prop, and a browser by this style.
+const wholeWords = Platform.select<object>({ web: { wordBreak: "keep-all" } });
 
 type TextProps = NativeTextProps & {
   variant?: keyof typeof typography;
@@ -23,10 +27,10 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      // Korean breaks between words, not inside them.
       lineBreakStrategyIOS="hangul-word"
       {...rest}
       style={[
+        wholeWords,
         typography[variant],
         { color: colors[color] },
         italic && { fontStyle: "italic" },

@@ -36,7 +36,11 @@ export function ButtonField({
         <Touchable
           label={`${field.label}: ${shown}`}
           onPress={onPress}
-          style={{ flex: 1, paddingHorizontal: space.md }}
+          style={{
+            flex: 1,
+            paddingHorizontal: space.md,
+            paddingVertical: space.sm,
+          }}
         >
           <Row>
             <Text

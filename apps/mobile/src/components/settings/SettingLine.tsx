@@ -8,7 +8,14 @@ type SettingLineProps = { label: string; children: ReactNode };
 
 export function SettingLine({ label, children }: SettingLineProps) {
   return (
-    <Row wrap style={{ minHeight: TARGET, justifyContent: "space-between" }}>
+    <Row
+      wrap
+      style={{
+        minHeight: TARGET,
+        alignContent: "center",
+        justifyContent: "space-between",
+      }}
+    >
       <Text variant="input">{label}</Text>
       {children}
     </Row>
