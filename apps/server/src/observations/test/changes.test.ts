@@ -1,0 +1,98 @@
+import { useServer } from "../../../test/harness";
+import { addRecords, addSpecies, idsOf, revise } from "./setup";
+
+const server = useServer();
+const many = (length) => Array.from({ length }, () => ({}));
+
+async function changes(user, cursor?, limit = 100) {
+  return (
+    await user.get(
+      `/me/observations/changes?limit=${limit}${cursor ? `&cursor=${cursor}` : ""}`,
+    )
+  ).body;
+}
+
+test("a new phone gets its owner's records, private too, and the deleted ids, a page at a time", async () => {
+  const [ann, bob] = [await server.signUp(), await server.signUp()];
+  const ids = await addRecords(server, ann.id, [
+    ...many(4),
+    { visibility: "private" },
+  ]);
+  await bob.record();
+  await ann.delete(`/observations/${ids[1]}`);
+
+  const first = await changes(ann, undefined, 3);
+  const second = await changes(ann, first.cursor, 3);
+  expect([idsOf(first.items), first.deletedIds, first.hasMore]).toEqual([
+    [ids[0], ids[2], ids[3]],
+    [],
+    true,
+  ]);
+  expect([idsOf(second.items), second.deletedIds, second.hasMore]).toEqual([
+    [ids[4]],
+    [ids[1]],
+    false,
+  ]);
+  expect(await changes(ann, second.cursor)).toEqual({
+    items: [],
+    deletedIds: [],
+    cursor: second.cursor,
+    hasMore: false,
+  });
+});
+
+test("a name that others confirm is a change, and a revision that changes nothing is not", async () => {
+  const ann = await server.signUp();
+  const { id } = await ann.record();
+  const { cursor } = await changes(ann);
+  await revise(server, id, {});
+  expect((await changes(ann, cursor)).items).toEqual([]);
+  await revise(server, id, {
+    idStatus: "confirmed",
+    speciesId: await addSpecies(server),
+  });
+  expect((await changes(ann, cursor)).items).toMatchObject([
+    { id, idStatus: "confirmed" },
+  ]);
+});
+
+test("a cursor from before a restore starts again, and a malformed one is refused", async () => {
+  const ann = await server.signUp();
+  const { id } = await ann.record();
+  expect(idsOf((await changes(ann, "500")).items)).toEqual([id]);
+  expect((await changes(ann, "-1")).error.code).toBe("invalid");
+  expect((await server.guest.get("/me/observations/changes")).status).toBe(401);
+});
+
+test("a phone that follows the cursor during simultaneous writes misses none", async () => {
+  const ann = await server.signUp();
+  const ids = await addRecords(server, ann.id, many(40));
+  const copy = new Map();
+  let cursor;
+  async function follow() {
+    const page = await changes(ann, cursor, 7);
+    for (const record of page.items) copy.set(record.id, record);
+    for (const id of page.deletedIds) copy.delete(id);
+    cursor = page.cursor;
+    return page.hasMore;
+  }
+  while (await follow());
+
+  let isWriting = true;
+  const writes = Promise.all(
+    ids.map((id, i) => {
+      if (i % 4 === 0) return ann.delete(`/observations/${id}`);
+      if (i % 4 === 1) return revise(server, id, { idStatus: "suggested" });
+      return i % 4 === 2
+        ? ann.patch(`/observations/${id}`, { count: i })
+        : ann.record();
+    }),
+  ).finally(() => (isWriting = false));
+  while (isWriting) await follow();
+  await writes;
+  while (await follow());
+
+  const { items } = await changes(ann);
+  expect(items).toHaveLength(40);
+  expect(copy).toEqual(new Map(items.map((record) => [record.id, record])));
+});
