@@ -23,6 +23,6 @@ export async function bundleServer(root, dependencies) {
     keepNames: true,
     external: Object.keys(dependencies),
     banner: { js: PRELUDE },
-    logLevel: "warning",
+    logLevel: "error",
   });
 }

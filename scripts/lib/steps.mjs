@@ -9,6 +9,8 @@ import { fileURLToPath } from "node:url";
 export const root = fileURLToPath(new URL("../..", import.meta.url));
 export const serverBundle = path.join(root, "dist/server/deulpan.js");
 
+// npm writes this list last, once an install has succeeded.
+const INSTALLED = "node_modules/.package-lock.json";
 const NOT_SOURCE = /^(\..*|node_modules|test|android|ios|.*\.tsbuildinfo)$/;
 
 function fail(message) {
@@ -68,11 +70,8 @@ async function refresh({ title, output, inputs }, work) {
   fs.writeFileSync(stamp, fingerprint);
 }
 
-// npm writes its own list of what is in node_modules last, once an install has succeeded.
-function isInstalled() {
-  const list = "node_modules/.package-lock.json";
-  if (!fs.existsSync(path.join(root, list))) return false;
-  const installed = readJson(list).packages;
+function matchesLockfile() {
+  const installed = readJson(INSTALLED).packages;
   return Object.entries(readJson("package-lock.json").packages).every(
     ([name, { version, optional, devOptional }]) =>
       !name.includes("node_modules") ||
@@ -88,10 +87,16 @@ export async function install() {
   if (node.localeCompare(wanted, "en", { numeric: true }) < 0) {
     fail(`Deulpan needs Node ${wanted} or later, and this is ${node}.`);
   }
-  if (isInstalled()) return;
-  await announce("Installing packages (a few minutes, once)", () =>
-    npm("ci --include=dev --no-audit --no-fund --loglevel=error"),
-  );
+  const options = "--include=dev --no-audit --no-fund --loglevel=error";
+  if (!fs.existsSync(path.join(root, INSTALLED))) {
+    await announce("Installing packages (a few minutes, once)", () =>
+      npm(`ci ${options}`),
+    );
+  } else if (!matchesLockfile()) {
+    await announce("Updating packages", () =>
+      npm(`install --no-save ${options}`),
+    );
+  }
 }
 
 export async function generateBoundaries() {

@@ -1,21 +1,16 @@
 import {
   instantSchema,
-  latitudeSchema,
-  longitudeSchema,
+  latitudeTextSchema,
+  longitudeTextSchema,
   weatherSchema,
 } from "@deulpan/domain";
 import { z } from "zod";
 import { Refusal, type Api } from "../http";
 import type { WeatherProvider } from "./provider";
 
-// Number("") is 0, which is a place.
-function toNumber(text: unknown): number {
-  return text ? Number(text) : NaN;
-}
-
 const querySchema = z.object({
-  lat: z.preprocess(toNumber, latitudeSchema),
-  lng: z.preprocess(toNumber, longitudeSchema),
+  lat: latitudeTextSchema,
+  lng: longitudeTextSchema,
   // An offset's "+" that was not escaped arrives as a space.
   time: z.preprocess((text) => String(text).replace(" ", "+"), instantSchema),
 });
