@@ -19,7 +19,6 @@ export async function bundleServer(root, dependencies) {
     format: "esm",
     platform: "node",
     target: "node20",
-    charset: "utf8",
     keepNames: true,
     external: Object.keys(dependencies),
     banner: { js: PRELUDE },

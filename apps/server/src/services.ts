@@ -1,8 +1,7 @@
 import { mkdir } from "node:fs/promises";
-import { pino } from "pino";
 import type { Config } from "./config";
 import { openDatabase, openHeavyReads } from "./db";
-import { logSerializers } from "./http/logging";
+import { openLog } from "./http/logging";
 import { openLiveBus } from "./live";
 import { openMail } from "./mail";
 import { openMediaLibrary } from "./media";
@@ -18,11 +17,7 @@ function blame(setting: string) {
 
 /** Everything that routes and commands share. Each of them names only the part that it uses. */
 export async function openServices(config: Config) {
-  const log = pino({
-    level: config.logLevel,
-    serializers: logSerializers,
-    base: null,
-  });
+  const log = openLog(config.logLevel);
   await mkdir(config.dataDir, { recursive: true }).catch(blame("DATA_DIR"));
   const db = await openDatabase(config).catch(
     blame(config.databaseUrl ? "DATABASE_URL" : "DATA_DIR"),

@@ -18,6 +18,7 @@ const OPUS_SILENCE = Buffer.from([0xf8, 0xff, 0xfe]);
 /** A real container around packets that no test decodes: ten frames and fifty sounds a second. */
 export async function makeClip({
   seconds = 2,
+  startS = 0,
   video = true,
   frameBytes = 200,
   format = new Mp4OutputFormat({ fastStart: "in-memory" }),
@@ -35,17 +36,27 @@ export async function makeClip({
   const frame = Buffer.concat([VP9_KEY_FRAME, randomBytes(frameBytes)]);
   for (let tick = 0; tick < seconds * 50; tick++) {
     if (video && tick % 5 === 0) {
-      await picture.add(new EncodedPacket(frame, "key", tick / 50, 0.1), {
-        decoderConfig: {
-          codec: "vp09.00.10.08",
-          codedWidth: 320,
-          codedHeight: 180,
+      await picture.add(
+        new EncodedPacket(frame, "key", startS + tick / 50, 0.1),
+        {
+          decoderConfig: {
+            codec: "vp09.00.10.08",
+            codedWidth: 320,
+            codedHeight: 180,
+          },
         },
-      });
+      );
     }
-    await sound.add(new EncodedPacket(OPUS_SILENCE, "key", tick / 50, 0.02), {
-      decoderConfig: { codec: "opus", numberOfChannels: 2, sampleRate: 48_000 },
-    });
+    await sound.add(
+      new EncodedPacket(OPUS_SILENCE, "key", startS + tick / 50, 0.02),
+      {
+        decoderConfig: {
+          codec: "opus",
+          numberOfChannels: 2,
+          sampleRate: 48_000,
+        },
+      },
+    );
   }
   await output.finalize();
   return target.buffer && Buffer.from(target.buffer);

@@ -30,7 +30,8 @@ export async function serveBrowserBuild(app: Api, root: string): Promise<void> {
       });
       // Any other path is one of the app's own screens.
       scope.setNotFoundHandler((request, reply) => {
-        if (request.method !== "GET" || HASHED_FILE.test(request.url)) {
+        const isRead = ["GET", "HEAD"].includes(request.method);
+        if (!isRead || HASHED_FILE.test(request.url)) {
           throw new Refusal("not_found");
         }
         if (!existsSync(path.join(root, "index.html"))) {

@@ -42,7 +42,7 @@ const outputFormats = new Map<InputFormat, OutputFormat>([
 // What is wrong with a clip goes to its sender, not to the console.
 Logging.level = LogLevel.Silent;
 
-const CUT_SHORT_S = 0.5;
+const CUT_SHORT_S = 1;
 const inTurn = pLimit(2);
 
 async function withClip<Result>(
@@ -58,10 +58,13 @@ async function withClip<Result>(
   }
 }
 
-// From the packets, since a browser's recording states no duration.
-async function measureSeconds(input: Input): Promise<number> {
+/** The length of what is there, and of what the header promises. A browser's recording promises nothing. */
+async function measure(input: Input) {
   const start = Math.max(0, await input.getFirstTimestamp());
-  return (await input.computeDuration()) - start;
+  return {
+    seconds: (await input.computeDuration()) - start,
+    statedSeconds: ((await input.getDurationFromMetadata()) ?? 0) - start,
+  };
 }
 
 // The library's own file target would overlook the short write of a full disk.
@@ -115,14 +118,13 @@ async function repack(
 async function strip(input: Input, received: Received): Promise<Prepared> {
   const video = await input.getPrimaryVideoTrack();
   const kind = video ? "video" : "audio";
-  const seconds = await measureSeconds(input);
+  const { seconds, statedSeconds } = await measure(input);
   enforceLimits({ kind, bytes: received.bytes, durationS: seconds });
 
   const format = outputFormats.get(await input.getFormat())!;
   const path = `${received.path}.clean`;
   await repack(input, format, path);
-  const copiedSeconds = await withClip(path, measureSeconds);
-  const statedSeconds = (await input.getDurationFromMetadata()) ?? 0;
+  const copiedSeconds = (await withClip(path, measure)).seconds;
   if (
     copiedSeconds <= 0 ||
     copiedSeconds < Math.max(seconds, statedSeconds) - CUT_SHORT_S

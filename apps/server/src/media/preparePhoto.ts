@@ -14,7 +14,7 @@ import {
 // No file is read twice, so a cache would only hold memory.
 sharp.cache(false);
 
-// Decoded pixels are large. Photos straight from a camera take turns, and never hold up the app's.
+// One of Node's four I/O threads stays free. Photos straight from a camera take turns, and never hold up the app's.
 const resizedPhotos = pLimit(3);
 const largePhotos = pLimit(1);
 
@@ -36,20 +36,23 @@ async function decode(image: Sharp, edgePx: number) {
   return { data, width, height, open };
 }
 
+// Written by Node, whose errors tell a full disk from a damaged file.
 async function writeJpeg(image: Sharp, quality: number, path: string) {
-  await writeFile(path, await image.jpeg({ quality }).toBuffer());
+  const { data, info } = await image
+    // Optimising would double the time and hold the whole picture, to save 1%.
+    .jpeg({ quality, optimiseCoding: false })
+    .toBuffer({ resolveWithObject: true });
+  await writeFile(path, data);
+  return info;
 }
 
-async function writeThumbnails(photo: Sharp, path: string): Promise<string> {
-  const thumb = await decode(photo, thumbnailEdgesPx.thumb);
+async function writeThumbnails(path: string): Promise<string> {
+  const thumb = await decode(sharp(path), thumbnailEdgesPx.thumb);
+  const small = shrink(thumb.open(), thumbnailEdgesPx.small);
   const [tiny] = await Promise.all([
     decode(thumb.open().ensureAlpha(), THUMBHASH_EDGE_PX),
     writeJpeg(thumb.open(), 75, `${path}.thumb`),
-    writeJpeg(
-      shrink(thumb.open(), thumbnailEdgesPx.small),
-      70,
-      `${path}.small`,
-    ),
+    writeJpeg(small, 70, `${path}.small`),
   ]);
   const hash = rgbaToThumbHash(tiny.width, tiny.height, tiny.data);
   return Buffer.from(hash).toString("base64");
@@ -58,12 +61,9 @@ async function writeThumbnails(photo: Sharp, path: string): Promise<string> {
 // Only the pixels are carried over, so no metadata of any kind can survive.
 async function redraw(source: Sharp, path: string): Promise<Prepared> {
   const upright = source.autoOrient().flatten({ background: "white" });
-  const photo = await decode(upright, limits.photoLongEdgePx).catch(blameFile);
-  const [thumbhash] = await Promise.all([
-    writeThumbnails(photo.open(), path),
-    writeJpeg(photo.open(), 85, path),
-  ]);
-  const { width, height } = photo;
+  const photo = shrink(upright, limits.photoLongEdgePx);
+  const { width, height } = await writeJpeg(photo, 85, path).catch(blameFile);
+  const thumbhash = await writeThumbnails(path);
   return {
     path,
     thumbnailPaths: [

@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { readdir } from "node:fs/promises";
+import { request } from "node:http";
+import { setTimeout as sleep } from "node:timers/promises";
 import { mediaSchema } from "@deulpan/domain";
 import { MovOutputFormat, WebMOutputFormat } from "mediabunny";
 import sharp from "sharp";
@@ -123,6 +125,8 @@ describe("a clip", () => {
     ["video/quicktime", { format: new MovOutputFormat() }],
     ["video/webm", { format: new WebMOutputFormat() }],
     ["audio/mp4", { video: false }],
+    // Cut from a longer stream, so its clock does not start at zero.
+    ["video/mp4", { startS: 100 }],
     // As a browser records it: with no duration in the header.
     [
       "audio/webm",
@@ -237,6 +241,28 @@ describe("a refused upload names its cause and leaves nothing behind", () => {
       body: new Blob([head, await makePhoto()]),
     });
     expect(response.status).toBe(422);
+  });
+
+  test("a sender who loses the signal halfway", async () => {
+    const incoming = () => readdir(`${server.env.DATA_DIR}/incoming`);
+    const upload = request(`${server.url}/media`, {
+      method: "POST",
+      headers: {
+        Authorization: `Bearer ${ann.token}`,
+        "Content-Type": "multipart/form-data; boundary=b",
+      },
+    });
+    upload.on("error", () => {});
+    upload.write(
+      '--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n',
+    );
+    upload.write(await makePhoto());
+    while ((await incoming()).length === 0) await sleep(5);
+
+    const before = await storedFiles(server);
+    upload.destroy();
+    while ((await incoming()).length > 0) await sleep(5);
+    expect(await storedFiles(server)).toEqual(before);
   });
 
   test("a guest's", async () => {
