@@ -53,7 +53,8 @@ async function syncRecord(url) {
   const page = await (await call("/")).text();
   const script = await call(page.match(/<script src="([^"]+)"/)[1]);
   assert.match(script.headers.get("content-type"), /javascript/);
-  await script.arrayBuffer();
+  await call((await script.text()).match(/\/app\/assets\/[^"]+\.ttf/)[0]);
+  assert.equal(await (await call("/app/sign-in")).text(), page);
 
   ({ token } = await json("/auth/signup", {
     email: "observer@example.test",

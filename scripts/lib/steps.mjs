@@ -137,7 +137,14 @@ export async function buildApp() {
     () =>
       npm(
         "exec --workspace apps/mobile --no -- expo export --platform web --output-dir ../../dist/app",
-        { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", NODE_ENV: "production" },
+        {
+          NODE_ENV: "production",
+          EXPO_OFFLINE: "1",
+          EXPO_NO_TELEMETRY: "1",
+          // The browser build talks to its own origin, whatever is set for a phone.
+          EXPO_NO_DOTENV: "1",
+          EXPO_PUBLIC_API_URL: "",
+        },
       ),
   );
 }

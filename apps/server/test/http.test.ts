@@ -1,4 +1,6 @@
 import { limits } from "@deulpan/domain";
+import { jest } from "@jest/globals";
+import autocannon from "autocannon";
 import { useServer } from "./harness";
 
 const server = useServer();
@@ -94,3 +96,24 @@ test("a signed-in user can upload a photo and read it back", async () => {
     "image/jpeg",
   );
 });
+
+test("a runaway client is stopped after 10,000 writes in a minute, and its neighbours are not", async () => {
+  const [runaway, neighbour] = [await server.signUp(), await server.signUp()];
+  const clock = jest.spyOn(Date, "now").mockReturnValue(Date.now());
+  const result = await autocannon({
+    url: `${server.url}/nowhere`,
+    method: "POST",
+    headers: { Authorization: `Bearer ${runaway.token}` },
+    amount: 10_000,
+    timeout: 60,
+  });
+  expect(result.statusCodeStats).toEqual({ 404: { count: 10_000 } });
+
+  expect(await runaway.patch("/me", {})).toMatchObject({
+    status: 429,
+    headers: { "retry-after": "60" },
+  });
+  expect((await runaway.get("/me")).status).toBe(200);
+  expect((await neighbour.patch("/me", {})).status).toBe(200);
+  clock.mockRestore();
+}, 300_000);

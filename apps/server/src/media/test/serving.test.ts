@@ -10,7 +10,6 @@ let ann;
 beforeAll(async () => {
   ann = await server.signUp();
 });
-afterEach(() => jest.restoreAllMocks());
 
 const statusOf = async (url) => (await server.guest.get(url)).status;
 const urlsOf = ({ url, thumbUrl, smallThumbUrl }) => [
@@ -35,15 +34,17 @@ describe("who is served", () => {
     }
   });
 
-  test("a signature holds for a day, and not for two", async () => {
-    const { url } = await ann.photo();
-    const now = Date.now();
+  test.each([
+    [0.99, 200],
+    [2, 404],
+  ])("a signature that is %d days old gets %i", async (days, status) => {
+    const photo = await ann.photo();
     const clock = jest
       .spyOn(Date, "now")
-      .mockReturnValue(now + DAY_MS - 60_000);
-    expect(await statusOf(url)).toBe(200);
-    clock.mockReturnValue(now + 2 * DAY_MS);
-    expect(await statusOf(url)).toBe(404);
+      .mockReturnValue(Date.now() - days * DAY_MS);
+    const { url } = server.services.media.view(photo, { signed: true });
+    clock.mockRestore();
+    expect(await statusOf(url)).toBe(status);
   });
 
   test("a record that turns private stops being served, but for its owner's new addresses", async () => {
