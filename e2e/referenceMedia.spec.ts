@@ -49,7 +49,7 @@ function uprightSize({ storedWidth, storedHeight, orientation, rotation }) {
 
 async function likeness(first, second) {
   const shrink = (image) =>
-    sharp(image)
+    sharp(image, { failOn: "none" })
       .rotate()
       .resize(8, 8, { fit: "fill" })
       .greyscale()

@@ -34,6 +34,9 @@ const IOS_PROMPTS = [
 
 const app = path.join(root, "apps/mobile");
 
+const scratch = fs.mkdtempSync(path.join(os.tmpdir(), "deulpan-bundles-"));
+process.on("exit", () => fs.rmSync(scratch, { recursive: true, force: true }));
+
 function expo(...args) {
   const cli = createRequire(path.join(app, "package.json")).resolve(
     "expo/bin/cli",
@@ -50,6 +53,8 @@ function expo(...args) {
       EXPO_NO_DOTENV: "1",
       EXPO_PUBLIC_API_URL: "https://deulpan.invalid",
       NODE_ENV: "production",
+      // Metro's cache would otherwise hand that address to a later, real build.
+      TMPDIR: scratch,
     },
   });
 }
@@ -120,30 +125,26 @@ checkAndroid(config._internal.modResults.android);
 checkIos(config._internal.modResults.ios, config.locales);
 console.log("The app asks for the listed permissions and no others.");
 
-const output = fs.mkdtempSync(path.join(os.tmpdir(), "deulpan-bundles-"));
-try {
-  // Hermes' compiler is not built for Linux on Arm.
-  const plain = process.platform === "linux" && process.arch === "arm64";
-  const bytecode = plain ? ["--no-bytecode"] : [];
-  expo(
-    "export",
-    "--platform",
-    "ios",
-    "--platform",
-    "android",
-    "--output-dir",
-    output,
-    ...bytecode,
+const output = path.join(scratch, "bundles");
+// Hermes' compiler is not built for Linux on Arm.
+const plain = process.platform === "linux" && process.arch === "arm64";
+const bytecode = plain ? ["--no-bytecode"] : [];
+expo(
+  "export",
+  "--platform",
+  "ios",
+  "--platform",
+  "android",
+  "--output-dir",
+  output,
+  ...bytecode,
+);
+const { fileMetadata } = JSON.parse(
+  fs.readFileSync(path.join(output, "metadata.json"), "utf8"),
+);
+for (const platform of ["ios", "android"]) {
+  const { size } = fs.statSync(
+    path.join(output, fileMetadata[platform].bundle),
   );
-  const { fileMetadata } = JSON.parse(
-    fs.readFileSync(path.join(output, "metadata.json"), "utf8"),
-  );
-  for (const platform of ["ios", "android"]) {
-    const { size } = fs.statSync(
-      path.join(output, fileMetadata[platform].bundle),
-    );
-    console.log(`The ${platform} bundle is ${(size / 2 ** 20).toFixed(1)} MB.`);
-  }
-} finally {
-  fs.rmSync(output, { recursive: true, force: true });
+  console.log(`The ${platform} bundle is ${(size / 2 ** 20).toFixed(1)} MB.`);
 }

@@ -8,7 +8,7 @@ import { internet } from "./phone/internet";
 const ROOT = join(__dirname, "../../..");
 
 /** Puts the real server, on an empty database, behind the app's server address for one test file. */
-export function useRealServer() {
+export function runRealServer() {
   let dataDir;
   let server;
 

@@ -2,14 +2,8 @@ import type { FileRequest, RawAnswer } from "@deulpan/api-client";
 import axios from "axios";
 import { files } from "./files";
 
-export async function sendFile({
-  url,
-  headers,
-  fields,
-  file,
-  signal,
-  onProgress,
-}: FileRequest): Promise<RawAnswer> {
+export async function sendFile(request: FileRequest): Promise<RawAnswer> {
+  const { url, headers, fields, file, signal, onProgress } = request;
   const stored = await files.open(file.name);
   if (!stored) throw new Error(`${file.name} is missing`);
   try {

@@ -11,6 +11,8 @@ import { MediaTile, type ShownMedia } from "../media";
 import { PreviewSheet } from "./PreviewSheet";
 
 const HALF_GUTTER = 3;
+// For one, two and three columns.
+const TILE_HEIGHTS = [220, 180, 132];
 
 type AttachedGridProps = {
   media: ShownMedia[];
@@ -47,7 +49,7 @@ export function AttachedGrid({
                 media={item}
                 size="row"
                 style={[
-                  { height: columns === 3 ? 132 : 180 },
+                  { height: TILE_HEIGHTS[columns - 1] },
                   item.id in faults && {
                     borderWidth: 2,
                     borderColor: colors.error,

@@ -1,9 +1,9 @@
 import { usePreventRemove } from "@react-navigation/native";
-import { useEffect, useLayoutEffect } from "react";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppNavigation } from "../../hooks";
-import { Button } from "../base";
 import { showToast } from "../feedback";
+import { HeaderSave } from "../forms";
 
 type FormHeaderProps = {
   attaching: boolean;
@@ -22,20 +22,6 @@ export function FormHeader({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
 
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      headerRight: () => (
-        <Button
-          kind="plain"
-          label={t("common.save")}
-          disabled={attaching || saving}
-          onPress={onSave}
-        />
-      ),
-    });
-    return () => navigation.setOptions({ headerRight: undefined });
-  }, [navigation, t, attaching, saving, onSave]);
-
   // A shot exists nowhere else until it has been copied.
   usePreventRemove(attaching, () =>
     showToast(t("recordForm.stillAttaching"), "error"),
@@ -49,5 +35,5 @@ export function FormHeader({
     [navigation, t, attaching, holdsWork],
   );
 
-  return null;
+  return <HeaderSave busy={attaching || saving} onPress={onSave} />;
 }

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { space } from "../../constants";
+import { useAppSelector, useFormats } from "../../hooks";
 import { useAttachments } from "../../hooks/recordForm/useAttachments";
 import { useAutosave } from "../../hooks/recordForm/useAutosave";
 import { useFormMissions } from "../../hooks/recordForm/useFormMissions";
@@ -10,7 +11,6 @@ import {
   changeValues,
   useRecordForm,
 } from "../../hooks/recordForm/useFormValues";
-import { useRefusal } from "../../hooks/recordForm/useRefusal";
 import { useReveal } from "../../hooks/recordForm/useReveal";
 import { useSaveRecord } from "../../hooks/recordForm/useSaveRecord";
 import { useShownMedia } from "../../hooks/recordForm/useShownMedia";
@@ -20,6 +20,7 @@ import { ConfirmSheet } from "../feedback";
 import { FormTextField } from "../forms";
 import { Column, ScrollPage } from "../layout";
 import { MissionTagField } from "../missions";
+import { deliveryText, reasonText } from "../sync";
 import { FormBanner } from "./FormBanner";
 import { FormHeader } from "./FormHeader";
 import { MediaField } from "./MediaField";
@@ -47,12 +48,16 @@ export function FormPage({
   onDiscarded,
 }: FormPageProps) {
   const { t } = useTranslation();
+  const formats = useFormats();
   const form = useRecordForm();
   const autosave = useAutosave(restored);
   const attachments = useAttachments(autosave.storeNow);
   const { media, vanishedIds, anyVanished } = useShownMedia(record);
   const missions = useFormMissions();
-  const refusal = useRefusal(record?.id);
+  const refused = useAppSelector(({ notebook }) => {
+    const delivery = record && notebook.deliveries[record.id];
+    return delivery?.stage === "refused" ? delivery : null;
+  });
   const { page, content, anchor, reveal } = useReveal();
   const save = useSaveRecord({
     missions: missions.tags,
@@ -64,8 +69,10 @@ export function FormPage({
 
   const attaching = attachments.pending > 0;
   const faults = Object.fromEntries([
-    ...(refusal?.mediaId ? [[refusal.mediaId, refusal.reason]] : []),
-    ...vanishedIds.map((id) => [id, t("recordForm.vanished")]),
+    ...(refused?.refusal.mediaId
+      ? [[refused.refusal.mediaId, reasonText(refused.refusal, t)]]
+      : []),
+    ...vanishedIds.map((id) => [id, t("sync.fileVanished")]),
   ]);
   const failure =
     save.error ?? (autosave.failed && t("recordForm.autosaveFailed"));
@@ -81,12 +88,10 @@ export function FormPage({
       {failure && <FormBanner failed message={failure} />}
       <ScrollPage ref={page}>
         <View ref={content} collapsable={false}>
-          {refusal && (
+          {refused && (
             <FormBanner
               failed
-              message={t("recordForm.refused", {
-                reason: [refusal.reason, ...refusal.labels].join(" · "),
-              })}
+              message={deliveryText(refused, { t, formats })}
             />
           )}
           {restored && (

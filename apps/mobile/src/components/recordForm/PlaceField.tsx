@@ -42,30 +42,30 @@ export function PlaceField() {
     changeValues(form, { pin: { lat, lng, accuracyM } });
   }
 
-  function describe(found: Spot): string {
-    const regionCode = regionAt(found);
-    const degrees = `${found.lat.toFixed(5)}, ${found.lng.toFixed(5)}`;
-    return regionCode ? `${formats.region(regionCode)}\n${degrees}` : degrees;
-  }
+  const regionCode = spot && regionAt(spot);
+  const degrees = spot && `${spot.lat.toFixed(5)}, ${spot.lng.toFixed(5)}`;
 
-  function hint(): string | undefined {
+  function hint(): string {
     if (!spot) return t(`recordForm.place.${denied ? "denied" : placeSource}`);
-    const accuracy =
-      spot.accuracyM !== null &&
-      `±${formats.number(Math.round(spot.accuracyM))} m`;
-    const source = !editing && t(`recordForm.place.${placeSource}`);
-    return [source, accuracy].filter(Boolean).join(" · ") || undefined;
+    const { accuracyM } = spot;
+    return [
+      !editing && t(`recordForm.place.${placeSource}`),
+      accuracyM !== null && `±${formats.number(Math.round(accuracyM))} m`,
+      regionCode && degrees,
+    ]
+      .filter(Boolean)
+      .join(" · ");
   }
 
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <ButtonField
         required
         label={t("terms.field.place")}
         icon="location-outline"
-        value={spot && describe(spot)}
+        value={regionCode ? formats.region(regionCode) : degrees}
         placeholder={t("recordForm.place.choose")}
-        hint={hint()}
+        hint={hint() || undefined}
         error={error}
         onPress={() => setPicking(true)}
         onClear={

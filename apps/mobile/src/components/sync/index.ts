@@ -3,3 +3,4 @@ export * from "./DeliveryLine";
 export * from "./StatusStrip";
 export * from "./UnsentMenu";
 export * from "./unsentRows";
+export { deliveryText, reasonText } from "./syncTexts";

@@ -61,7 +61,7 @@ export function activityText(
   }
 }
 
-function reasonText({ code, message }: Refusal, t: TFunction): string {
+export function reasonText({ code, message }: Refusal, t: TFunction): string {
   if (code === "file_vanished") return t("sync.fileVanished");
   return isErrorCode(code) ? t(`refusals.error.${code}`) : message;
 }

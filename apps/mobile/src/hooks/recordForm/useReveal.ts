@@ -1,5 +1,6 @@
 import { useRef, type RefObject } from "react";
 import type { ScrollView, View } from "react-native";
+import { space } from "../../constants";
 
 type Reveal = {
   page: RefObject<ScrollView | null>;
@@ -28,7 +29,7 @@ export function useReveal(): Reveal {
         [...anchors.current].find(([name]) => names.includes(name)) ?? [];
       if (!view || !content.current) return page.current?.scrollTo({ y: 0 });
       view.measureLayout(content.current, (_x, y) =>
-        page.current?.scrollTo({ y }),
+        page.current?.scrollTo({ y: y - space.md }),
       );
     },
   };

@@ -6,8 +6,8 @@ const en = {
 };
 
 const ko: typeof en = {
-  play: { audio: "소리 재생", video: "동영상 재생" },
-  pause: { audio: "소리 일시정지", video: "동영상 일시정지" },
+  play: { audio: "소리 재생", video: "영상 재생" },
+  pause: { audio: "소리 일시정지", video: "영상 일시정지" },
   progress: "재생 위치",
   failed: "재생하지 못했습니다. 네트워크 연결을 확인하고 다시 시도하세요.",
 };

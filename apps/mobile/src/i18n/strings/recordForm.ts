@@ -9,7 +9,6 @@ const en = {
   remove: "Remove {{name}}",
   moveEarlier: "Move {{name}} earlier",
   moveLater: "Move {{name}} later",
-  vanished: "The file is no longer on this phone",
   recording: "Recording",
   stopRecording: "Stop and attach",
   capture: {
@@ -56,12 +55,11 @@ const en = {
   keptForLater: "Not saved yet. It will be here when you come back.",
   restored: "You had not saved this yet.",
   startOver: "Start over",
-  refused: "Not sent. Fix this and save again: {{reason}}",
   autosaveFailed:
     "This form cannot be kept on the device. Free some space before you leave it.",
   discardTitle: "Discard this record?",
   discardMessage:
-    "What you entered goes, along with the photos, videos and sounds that you added.",
+    "This deletes what you entered, and the photos, videos and sounds that you added.",
   unreadable: "Your unsaved form could not be read. Nothing was changed.",
   gone: "This record is not on this phone",
   goneHint: "It was deleted, or your records are still downloading.",
@@ -78,7 +76,6 @@ const ko: typeof en = {
   remove: "{{name}} 빼기",
   moveEarlier: "{{name}} 앞으로 옮기기",
   moveLater: "{{name}} 뒤로 옮기기",
-  vanished: "파일이 이 기기에 더 이상 없습니다",
   recording: "녹음 중",
   stopRecording: "녹음 마치고 첨부",
   capture: {
@@ -101,16 +98,16 @@ const ko: typeof en = {
     observer: "직접 지정한 위치",
     file: "촬영한 위치",
     gps: "GPS",
-    awaitingFix: "GPS 신호를 기다리는 중입니다. 핀을 직접 찍어도 됩니다.",
-    needsPin: "파일에 촬영 위치가 없습니다. 핀을 찍어 주세요.",
-    denied: "위치가 꺼져 있거나 권한이 없습니다. 핀을 찍어 주세요.",
+    awaitingFix: "GPS 신호를 기다리는 중입니다. 핀을 직접 놓아도 됩니다.",
+    needsPin: "파일에 촬영 위치가 없습니다. 핀을 놓아 주세요.",
+    denied: "위치가 꺼져 있거나 권한이 없습니다. 핀을 놓아 주세요.",
     outside: "한국 밖의 위치입니다",
     useHere: "지금 있는 곳에서 봤습니다",
   },
   weather: {
     temperature: "기온(°C)",
     failed: "날씨를 불러오지 못했습니다. 직접 고르거나 비워 두세요.",
-    sample: "실제 날씨가 아닌 예시 값입니다. 고치거나, 맞으면 확인하세요.",
+    sample: "실제 날씨가 아닌 예시입니다. 맞으면 확인하세요.",
     confirm: "확인",
   },
   visibility: {
@@ -122,7 +119,6 @@ const ko: typeof en = {
   keptForLater: "아직 저장하지 않았습니다. 돌아오면 이어서 쓸 수 있습니다.",
   restored: "저장하지 않은 내용을 불러왔습니다.",
   startOver: "새로 쓰기",
-  refused: "보내지 못했습니다. 고친 뒤 다시 저장하세요: {{reason}}",
   autosaveFailed:
     "쓰던 내용을 기기에 보관하지 못했습니다. 나가기 전에 저장 공간을 비우세요.",
   discardTitle: "이 기록을 버릴까요?",

@@ -1,22 +1,51 @@
+import { load } from "exifreader";
 import { CaptureError } from "./captureError";
 import { JPEG_QUALITY, storedSize } from "./photoSize";
 import type { ShrunkPhoto } from "./types";
 
+/** The matrix that turns each EXIF orientation upright, about the picture's centre. */
+const TURNS = [
+  [1, 0, 0, 1],
+  [-1, 0, 0, 1],
+  [-1, 0, 0, -1],
+  [1, 0, 0, -1],
+  [0, 1, 1, 0],
+  [0, 1, -1, 0],
+  [0, -1, -1, 0],
+  [0, -1, 1, 0],
+];
+
+// Chromium applies the orientation of every format but WebP.
+async function turnLeftToMake(photo: Blob): Promise<number[]> {
+  if (photo.type !== "image/webp") return TURNS[0];
+  const orientation = load(await photo.arrayBuffer()).Orientation?.value;
+  return TURNS[Number(orientation) - 1] ?? TURNS[0];
+}
+
 // expo-image-manipulator resamples in JavaScript here, which freezes the page for seconds.
 export async function shrinkPhoto(uri: string): Promise<ShrunkPhoto> {
   const original = await (await fetch(uri)).blob();
-  const upright = await createImageBitmap(original).catch((cause: unknown) => {
+  const bitmap = await createImageBitmap(original).catch((cause: unknown) => {
     throw new CaptureError("file_damaged", { cause });
   });
-  const { width, height } = storedSize(upright);
-  const canvas = new OffscreenCanvas(width, height);
+  const [a, b, c, d] = await turnLeftToMake(original);
+  const { width, height } = storedSize(bitmap);
+  const canvas =
+    a === 0
+      ? new OffscreenCanvas(height, width)
+      : new OffscreenCanvas(width, height);
   const context = canvas.getContext("2d")!;
   context.imageSmoothingQuality = "high";
-  context.drawImage(upright, 0, 0, width, height);
-  upright.close();
+  context.setTransform(a, b, c, d, canvas.width / 2, canvas.height / 2);
+  context.drawImage(bitmap, -width / 2, -height / 2, width, height);
+  bitmap.close();
   const jpeg = await canvas.convertToBlob({
     type: "image/jpeg",
     quality: JPEG_QUALITY,
   });
-  return { uri: URL.createObjectURL(jpeg), width, height };
+  return {
+    uri: URL.createObjectURL(jpeg),
+    width: canvas.width,
+    height: canvas.height,
+  };
 }

@@ -1,0 +1,58 @@
+import { disk, radio } from "../../../test/phone";
+import { cacheDirectory } from "../../../test/phone/fileSystem";
+import { files } from "../files";
+import { sendFile } from "../upload";
+
+function send(overrides = {}) {
+  return sendFile({
+    url: "http://deulpan.test/media",
+    headers: { Authorization: "Bearer t" },
+    fields: { id: "m1" },
+    file: { name: "m1.jpg", mimeType: "image/jpeg" },
+    signal: new AbortController().signal,
+    onProgress() {},
+    ...overrides,
+  });
+}
+
+beforeEach(() =>
+  files.keep(
+    disk.write(`${cacheDirectory}picked`, Buffer.from("pixels")),
+    "m1.jpg",
+  ),
+);
+afterEach(() => jest.restoreAllMocks());
+
+test("a refusal is an answer, with its headers in lower case", async () => {
+  jest
+    .spyOn(globalThis, "fetch")
+    .mockResolvedValue(
+      new Response("later", { status: 429, headers: { "Retry-After": "7" } }),
+    );
+  const onProgress = jest.fn();
+  expect(await send({ onProgress })).toMatchObject({
+    status: 429,
+    body: "later",
+    headers: { "retry-after": "7" },
+  });
+  expect(onProgress).toHaveBeenCalledWith(expect.any(Number));
+});
+
+test("a cancelled upload rejects, however the platform reports it", async () => {
+  const cancellation = new AbortController();
+  jest
+    .spyOn(globalThis, "fetch")
+    .mockImplementation(async (_url, { signal }) => {
+      cancellation.abort();
+      signal.throwIfAborted();
+      return new Response("too late");
+    });
+  await expect(send({ signal: cancellation.signal })).rejects.toBeDefined();
+});
+
+test("no network and no file both reject", async () => {
+  radio.switchTo("none");
+  await expect(send()).rejects.toThrow("Network request failed");
+  await files.remove("m1.jpg");
+  await expect(send()).rejects.toThrow("m1.jpg is missing");
+});
