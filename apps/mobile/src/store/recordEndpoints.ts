@@ -1,13 +1,15 @@
 import type { ApiFailure } from "@deulpan/api-client";
-import type {
-  Observation,
-  Page,
-  RecordFilter,
-  RecordSort,
-  User,
+import {
+  conditionsOf,
+  type Observation,
+  type Page,
+  type RecordFilter,
+  type RecordSort,
+  type User,
 } from "@deulpan/domain";
 import { api } from "./api";
 import { currentNotebook } from "./notebook";
+import { spans } from "./recordOrder";
 import { recordsGone, recordsSeen } from "./seenRecords";
 import { attempt, serverApi } from "./serverApi";
 import { store } from "./store";
@@ -41,6 +43,22 @@ async function readPage({ filter, sort }: RecordQuery, cursor?: string) {
   return result;
 }
 
+// What the unfiltered list passes over was deleted or made private, and must not open the feed next time.
+async function readFirstPage(query: RecordQuery) {
+  const cached = store.getState().seenRecords.chunks.flat();
+  const result = await readPage(query);
+  if ("data" in result && conditionsOf(query.filter).length === 0) {
+    const listed = new Set(result.data.items.map(({ id }) => id));
+    const withdrawn = cached.flatMap(({ record }) =>
+      !listed.has(record.id) && spans(result.data, record, query.sort)
+        ? record.id
+        : [],
+    );
+    if (withdrawn.length > 0) store.dispatch(recordsGone(withdrawn));
+  }
+  return result;
+}
+
 async function readRecord(id: string) {
   const { account, token } = store.getState().session;
   const notebook = currentNotebook();
@@ -69,7 +87,7 @@ export const {
     }),
 
     firstRecords: build.query<RecordPage, RecordQuery>({
-      queryFn: (query) => readPage(query),
+      queryFn: readFirstPage,
       providesTags: ["Records"],
       keepUnusedDataFor: 0,
     }),

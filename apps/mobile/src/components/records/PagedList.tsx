@@ -88,7 +88,8 @@ export function PagedList({
           ListFooterComponent={footer()}
           refreshing={refreshing}
           onRefresh={refresh}
-          onEndReached={pages.loadMore}
+          // After a failure, only Retry or a returning connection asks again.
+          onEndReached={pages.moreError ? undefined : pages.loadMore}
           onEndReachedThreshold={2}
           onScroll={({ nativeEvent }) =>
             pages.setScrolled(nativeEvent.contentOffset.y > 0)

@@ -15,8 +15,6 @@ const THUMBNAIL = 64;
 
 type RecordLineProps = {
   record: ShownRecord;
-  /** Runs before the record opens: a sheet closes itself here. */
-  onOpen?: () => void;
   /** A control at the right. */
   action?: ReactNode;
   /** Shown under the line. */
@@ -26,7 +24,6 @@ type RecordLineProps = {
 /** A record at a glance: thumbnail, name, place and date. A tap opens it. */
 export const RecordLine = memo(function RecordLine({
   record,
-  onOpen,
   action,
   children,
 }: RecordLineProps) {
@@ -37,7 +34,7 @@ export const RecordLine = memo(function RecordLine({
   return (
     <View style={[styles.line, surface]}>
       <Row gap="xs">
-        <RecordLink record={record} onOpen={onOpen} style={styles.link}>
+        <RecordLink record={record} style={styles.link}>
           <MediaTile
             media={coverOf(record)}
             size="small"

@@ -7,14 +7,12 @@ import { Touchable } from "../base";
 
 type RecordLinkProps = {
   record: Observation;
-  /** Runs first: a sheet closes itself here. */
-  onOpen?: () => void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 };
 
 /** Opens the record, and reads it out as one sentence. */
-export function RecordLink({ record, onOpen, ...rest }: RecordLinkProps) {
+export function RecordLink({ record, ...rest }: RecordLinkProps) {
   const { t } = useTranslation();
   const formats = useFormats();
   const navigation = useAppNavigation();
@@ -35,10 +33,7 @@ export function RecordLink({ record, onOpen, ...rest }: RecordLinkProps) {
       testID="record"
       role="link"
       label={label}
-      onPress={() => {
-        onOpen?.();
-        navigation.push("Record", { id });
-      }}
+      onPress={() => navigation.push("Record", { id })}
     />
   );
 }

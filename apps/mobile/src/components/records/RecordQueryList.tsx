@@ -14,8 +14,8 @@ type RecordQueryListProps = {
   empty: ReactElement;
   /** A control at the right of each row. */
   rowAction?: (record: ShownRecord) => ReactNode;
-  /** Runs before a record opens: a sheet closes itself here. */
-  onOpen?: () => void;
+  /** Told of a pull to refresh. */
+  onRefresh?: () => void;
 };
 
 /** The public records that match a filter. Offline, it shows those of them that were seen before. */
@@ -23,7 +23,6 @@ export function RecordQueryList({
   filter,
   sort = "observed",
   rowAction,
-  onOpen,
   ...rest
 }: RecordQueryListProps) {
   const pages = useRecordPages({ filter, sort });
@@ -31,13 +30,7 @@ export function RecordQueryList({
   const rows = (pages.records ?? []).map((record) => ({
     key: record.id,
     type: "line",
-    render: () => (
-      <RecordLine
-        record={record}
-        onOpen={onOpen}
-        action={rowAction?.(record)}
-      />
-    ),
+    render: () => <RecordLine record={record} action={rowAction?.(record)} />,
   }));
   return <PagedList {...rest} pages={pages} rows={rows} bottomInset={bottom} />;
 }

@@ -6,6 +6,7 @@ import {
 import type { NotebookRecord } from "@deulpan/sync";
 import type { ShownRecord } from "../../store/ownRecords";
 import type { RecordPage, RecordQuery } from "../../store/recordEndpoints";
+import { newestFirst, spans } from "../../store/recordOrder";
 import {
   findSeen,
   isUnexpired,
@@ -17,31 +18,6 @@ export type HeldPage = RecordPage & {
   /** Set when it was put together from the phone's cache. */
   savedAt?: number;
 };
-
-export function sortKey(record: Observation, sort: RecordSort): number {
-  return Date.parse(sort === "created" ? record.createdAt : record.observedAt);
-}
-
-export function newestFirst<Item extends Observation>(
-  records: Item[],
-  sort: RecordSort,
-): Item[] {
-  return records
-    .map((record) => ({ record, key: sortKey(record, sort) }))
-    .sort((a, b) => b.key - a.key)
-    .map(({ record }) => record);
-}
-
-/** Whether the record's place in the order lies within the page. */
-export function spans(
-  page: RecordPage,
-  record: Observation,
-  sort: RecordSort,
-): boolean {
-  const last = page.items.at(-1);
-  if (!last || page.nextCursor === null) return true;
-  return sortKey(record, sort) > sortKey(last, sort);
-}
 
 export function pageFromCache(
   seen: SeenRecords,

@@ -2,9 +2,9 @@ import { filterPredicate, type RecordFilter } from "@deulpan/domain";
 import { useIsFocused } from "@react-navigation/native";
 import { useMemo } from "react";
 import { selectOwnRecords } from "../../store/ownRecords";
+import { newestFirst } from "../../store/recordOrder";
 import { useAppSelector } from "../useAppStore";
 import { useOnline } from "../useOnline";
-import { newestFirst } from "./heldPage";
 import { useRecordPages, type RecordPages } from "./useRecordPages";
 
 const POLL_MS = 60_000;
@@ -18,12 +18,13 @@ export function useFeed(filter: RecordFilter): RecordPages {
     { filter, sort: "created" },
     { opensFromCache: true, pollingInterval: focused && online ? POLL_MS : 0 },
   );
-  const { records: listed, hasMore, error } = pages;
+  const { records: listed, hasMore, provisional, error } = pages;
 
   const records = useMemo(() => {
     if (!listed && !error) return null;
     const ids = new Set(listed?.map(({ id }) => id));
-    const oldest = (hasMore && listed?.at(-1)?.createdAt) || "";
+    const oldest =
+      ((hasMore || provisional) && listed?.at(-1)?.createdAt) || "";
     const matches = filterPredicate(filter);
     const missing = own.filter(
       (record) =>
@@ -34,7 +35,7 @@ export function useFeed(filter: RecordFilter): RecordPages {
         matches(record),
     );
     return newestFirst([...missing, ...(listed ?? [])], "created");
-  }, [listed, hasMore, error, own, filter]);
+  }, [listed, hasMore, provisional, error, own, filter]);
 
   return { ...pages, records };
 }

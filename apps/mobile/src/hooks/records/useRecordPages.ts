@@ -23,6 +23,8 @@ export type RecordPages = {
   /** Null until there is something to show. */
   records: ShownRecord[] | null;
   hasMore: boolean;
+  /** The cache stands in while the server is asked. */
+  provisional: boolean;
   /** Why the top of the list could not be read. */
   error: unknown;
   /** Why the next page could not be read. */
@@ -121,6 +123,7 @@ export function useRecordPages(
     key,
     records,
     hasMore: Boolean((morePages?.at(-1) ?? page)?.nextCursor),
+    provisional: Boolean(page?.savedAt) && !first.error,
     error: first.error,
     moreError: further.isError ? further.error : undefined,
     staleSince: first.error

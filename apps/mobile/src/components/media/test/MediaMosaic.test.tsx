@@ -1,0 +1,30 @@
+import { buildMedia } from "@deulpan/domain/fixtures";
+import { render, screen } from "@testing-library/react-native";
+import { MediaMosaic } from "../MediaMosaic";
+
+test.each([
+  [1, 1, []],
+  [3, 3, []],
+  [4, 4, []],
+  [10, 4, ["+6"]],
+])(
+  "%i photos make %i tiles, with the rest counted as %j",
+  (length, tiles, rest) => {
+    render(<MediaMosaic media={Array.from({ length }, () => buildMedia())} />);
+    expect(screen.getAllByTestId("photo")).toHaveLength(tiles);
+    expect(
+      screen.queryAllByText(/^\+/).map(({ children }) => children.join("")),
+    ).toEqual(rest);
+  },
+);
+
+test("clips show their kind and length, and load nothing", () => {
+  const clips = [
+    buildMedia({ kind: "video", durationS: 42 }),
+    buildMedia({ kind: "audio", durationS: 65 }),
+  ];
+  render(<MediaMosaic media={clips} />);
+  expect(screen.getByText("Video 0:42")).toBeOnTheScreen();
+  expect(screen.getByText("Sound 1:05")).toBeOnTheScreen();
+  expect(screen.queryByTestId("photo")).toBeNull();
+});
