@@ -115,8 +115,11 @@ function showMap() {
   });
 }
 
-const press = async (name, role = "button") =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+async function press(name, role = "button") {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
 const sees = async (text) =>
   expect(await screen.findByText(text)).toBeOnTheScreen();
 const search = (text) =>
