@@ -13,7 +13,6 @@ const deviceModules = [
   "react-native-maps",
   "react-native-map-clustering",
   "react-native-avoid-softinput",
-  "leaflet",
   "idb-keyval",
 ];
 

@@ -15,6 +15,7 @@ import { RecordQueryList } from "../components/records";
 import { useAppNavigation } from "../hooks";
 import { useExploreFilter } from "../hooks/explore/useExploreFilter";
 import { useFreshCounts } from "../hooks/explore/useFreshCounts";
+import { refreshCounts } from "../store/exploreEndpoints";
 
 const views = ["list", "map"] as const;
 
@@ -60,6 +61,7 @@ export function ExploreScreen() {
       ) : (
         <RecordQueryList
           filter={filter}
+          onRefresh={refreshCounts}
           header={<TimeChart filter={filter} onChange={setFilter} />}
           empty={
             <Notice

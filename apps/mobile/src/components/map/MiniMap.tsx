@@ -5,7 +5,7 @@ import { MapCanvas } from "./MapCanvas";
 import { Pin } from "./Pin";
 
 const HEIGHT = 160;
-const RADIUS_KM = { point: 6, cell: 20 };
+const RADIUS_KM = { point: 14, cell: 20 };
 
 type MiniMapProps = {
   point: Point;

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { space } from "../../constants";
 import { useTheme } from "../../hooks";
+import { Text } from "../base";
 import { GroupLabel } from "../species";
 
 type LegendProps = { points: MapPoint[] };
@@ -23,6 +24,11 @@ export function Legend({ points }: LegendProps) {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.groups}
       >
+        {shown.size === 0 && (
+          <Text variant="caption" color="label">
+            {t("map.legendHint")}
+          </Text>
+        )}
         {taxonGroups
           .filter((group) => shown.has(group))
           .map((group) => (
@@ -34,5 +40,10 @@ export function Legend({ points }: LegendProps) {
 }
 
 const styles = StyleSheet.create({
-  groups: { minHeight: 32, paddingHorizontal: space.md, gap: space.md },
+  groups: {
+    minHeight: 32,
+    alignItems: "center",
+    paddingHorizontal: space.md,
+    gap: space.md,
+  },
 });

@@ -17,7 +17,7 @@ export function MapBanner({ message, action }: MapBannerProps) {
       style={[
         styles.banner,
         { backgroundColor: colors.header, borderColor: colors.hairline },
-        !action && { paddingRight: space.md },
+        action ? styles.wide : styles.narrow,
       ]}
     >
       <Text aria-live="polite" style={styles.message}>
@@ -33,11 +33,11 @@ const styles = StyleSheet.create({
     position: "absolute",
     top: space.md,
     left: space.md,
-    right: TARGET + 2 * space.md,
-    minHeight: TARGET,
     paddingLeft: space.md,
     borderWidth: 1,
     borderRadius: RADIUS,
   },
-  message: { flex: 1, paddingVertical: space.xs },
+  wide: { right: TARGET + 2 * space.md },
+  narrow: { maxWidth: "75%", paddingRight: space.md },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
 });

@@ -1,10 +1,13 @@
-import { isInKorea, type Point } from "@deulpan/domain";
+import { boundsAround, isInKorea, type Point } from "@deulpan/domain";
 import { useEffect, useRef, useState, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
 import { currentPoint } from "../../platform/location";
 import type { MapHandle } from "../../platform/map";
 import { showToast } from "../feedback";
 import { viewAround } from "../map";
+
+/** Wide enough to open on some borders and records. */
+const OPENING_KM = 50;
 
 /** With `follow`, the map starts on the observer if permission is already given. Only `locate` asks for it. */
 export function useObserverPlace(
@@ -20,7 +23,7 @@ export function useObserverPlace(
     void currentPoint({ ask: false }).then((point) => {
       setPlace(point);
       if (point && isInKorea(point) && mayMove.current)
-        map.current?.show(viewAround(point));
+        map.current?.show(boundsAround(point, OPENING_KM));
     });
   }, [map]);
 

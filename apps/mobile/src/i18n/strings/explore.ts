@@ -21,12 +21,10 @@ const en = {
   list: "List",
   map: "Map",
   noMatches: "No matches; widen your filters",
-  byMonth: "Records by month",
-  byYear: "Records by year",
-  monthsOf: "{{year}} by month",
-  allYears: "All years",
+  chart: { month: "Records by month", year: "Records by year" },
+  chartBy: { month: "By month", year: "By year" },
   bar: "{{period}}: {{records}}",
-  shortMonth: "MMM",
+  monthCaption: "MMM[\n]YYYY",
 };
 
 const ko: typeof en = {
@@ -52,12 +50,10 @@ const ko: typeof en = {
   list: "목록",
   map: "지도",
   noMatches: "맞는 기록이 없습니다. 조건을 넓혀 보세요",
-  byMonth: "월별 기록",
-  byYear: "연도별 기록",
-  monthsOf: "{{year}}년 월별 기록",
-  allYears: "전체 연도",
+  chart: { month: "월별 기록", year: "연도별 기록" },
+  chartBy: { month: "월별로", year: "연도별로" },
   bar: "{{period}}: {{records}}",
-  shortMonth: "M월",
+  monthCaption: "M월[\n]YYYY",
 };
 
 export const explore = { en, ko };

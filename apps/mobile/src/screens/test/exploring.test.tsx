@@ -145,6 +145,7 @@ describe("Explore", () => {
   test("a tapped year opens its months, and a tapped month narrows the dates", async () => {
     show(ExploreScreen);
     await sees("3 records");
+    await press("By year");
     await press("2024: 2 records");
     await sees("2 records");
     await press("May 2024: 1 record");

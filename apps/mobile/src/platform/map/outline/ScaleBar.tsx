@@ -2,7 +2,7 @@ import { kmPerDegree } from "@deulpan/domain";
 import { regionAt, regionByCode } from "@deulpan/regions";
 import { memo } from "react";
 import { StyleSheet, Text, View } from "react-native";
-import { space, typography, type Colors } from "../../../constants";
+import { RADIUS, space, typography, type Colors } from "../../../constants";
 import { unproject, worldSize, type Camera } from "../camera";
 import type { MapProps } from "../types";
 
@@ -30,7 +30,10 @@ export const ScaleBar = memo(function ScaleBar({
   const district = code && regionByCode(code);
 
   return (
-    <View aria-hidden style={styles.corner}>
+    <View
+      aria-hidden
+      style={[styles.corner, { backgroundColor: colors.header }]}
+    >
       <Text style={[typography.caption, { color: colors.label }]}>
         {metres < 1000 ? `${metres} m` : `${metres / 1000} km`}
         {district && ` · ${nameOf(district)}`}
@@ -54,8 +57,10 @@ function roundDown(value: number): number {
 const styles = StyleSheet.create({
   corner: {
     position: "absolute",
-    left: space.md,
+    left: space.sm,
     bottom: space.sm,
+    padding: space.xs,
+    borderRadius: RADIUS,
     pointerEvents: "none",
   },
   bar: { height: 5, borderWidth: 1, borderTopWidth: 0 },
