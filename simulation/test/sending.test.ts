@@ -163,7 +163,7 @@ test("with video on Wi-Fi only, a video waits for Wi-Fi and stops when it is los
   expect(phone.record(videoId).syncState).toBe("synced");
 });
 
-test("several uploads travel at once, within the connections that a phone allows", async () => {
+test("several requests travel at once, within the connections that a phone allows", async () => {
   const phone = await startPhone(server);
   await phone.saveMany(8, () => ({
     media: [1, 2, 3].map(() => phone.attach()),
@@ -173,10 +173,10 @@ test("several uploads travel at once, within the connections that a phone allows
     most = Math.max(most, (open += 1));
     return pass().finally(() => (open -= 1));
   };
-  phone.on("POST /media", count, Infinity);
+  phone.on("POST", count, Infinity);
   await Promise.all([phone.goOnline(), phone.notebook.syncNow()]);
 
-  expect(most).toBe(4);
+  expect(most).toBe(5);
   expect(phone.sent("POST")).toHaveLength(8 * 4);
 });
 

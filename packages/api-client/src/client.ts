@@ -92,13 +92,17 @@ export function createApiClient(options: ApiOptions) {
     },
 
     observations: {
-      create: (data: NewObservation) =>
-        json(observationSchema, "POST", "/observations", { data }),
-      get: (id: string) =>
-        json(observationSchema, "GET", path`/observations/${id}`),
-      update: (id: string, data: ObservationPatch) =>
-        json(observationSchema, "PATCH", path`/observations/${id}`, { data }),
-      remove: (id: string) => empty(204, "DELETE", path`/observations/${id}`),
+      create: (data: NewObservation, signal?: AbortSignal) =>
+        json(observationSchema, "POST", "/observations", { data, signal }),
+      get: (id: string, signal?: AbortSignal) =>
+        json(observationSchema, "GET", path`/observations/${id}`, { signal }),
+      update: (id: string, data: ObservationPatch, signal?: AbortSignal) =>
+        json(observationSchema, "PATCH", path`/observations/${id}`, {
+          data,
+          signal,
+        }),
+      remove: (id: string, signal?: AbortSignal) =>
+        empty(204, "DELETE", path`/observations/${id}`, { signal }),
       list: (filter: RecordFilter, page?: PageQuery & { sort?: RecordSort }) =>
         json(observationPage, "GET", "/observations", {
           params: { ...toFilterQuery(filter), ...page },

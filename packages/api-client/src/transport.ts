@@ -49,6 +49,7 @@ type Exchange = (
 type RequestParts = {
   params?: object;
   data?: object;
+  signal?: AbortSignal;
   headers?: Record<string, string>;
 };
 export type UploadOptions = {
@@ -107,28 +108,32 @@ export function createTransport(options: ApiOptions) {
     url: string,
     parts: RequestParts = {},
   ): Promise<RawAnswer> {
-    return exchange(async (authorization, signal, progressed) => {
-      const response = await axios.request<string>({
-        ...parts,
-        method,
-        url,
-        baseURL: baseUrl,
-        headers: {
-          ...parts.headers,
-          ...authorization,
-          ...(!parts.data && { "Content-Type": false }),
-        },
-        signal,
-        responseType: "text",
-        validateStatus: null,
-        onDownloadProgress: progressed,
-      });
-      return {
-        status: response.status,
-        headers: response.headers as RawAnswer["headers"],
-        body: response.data,
-      };
-    }, stallMs);
+    return exchange(
+      async (authorization, signal, progressed) => {
+        const response = await axios.request<string>({
+          ...parts,
+          method,
+          url,
+          baseURL: baseUrl,
+          headers: {
+            ...parts.headers,
+            ...authorization,
+            ...(!parts.data && { "Content-Type": false }),
+          },
+          signal,
+          responseType: "text",
+          validateStatus: null,
+          onDownloadProgress: progressed,
+        });
+        return {
+          status: response.status,
+          headers: response.headers as RawAnswer["headers"],
+          body: response.data,
+        };
+      },
+      stallMs,
+      parts.signal,
+    );
   }
 
   return {

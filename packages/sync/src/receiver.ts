@@ -4,6 +4,7 @@ import { isAnswer } from "./send/failure";
 import type { Stores } from "./store";
 import type { Context } from "./store/context";
 import { idsOf } from "./store/pending";
+import { attempt } from "./store/values";
 
 const THUMBNAILS_AT_ONCE = 3;
 const THUMBNAIL_TIMEOUT_MS = 60_000;
@@ -59,10 +60,13 @@ export function createReceiver(context: Context, stores: Stores) {
     for (const { id, url } of lacking(record)) {
       if (context.isClosed()) return;
       await new Promise((resolve, reject) => {
-        const cancel = clock.after(THUMBNAIL_TIMEOUT_MS, () =>
-          reject(new Error("The thumbnail did not arrive")),
-        );
-        shelf.fetchThumbnail(id, url).then(resolve, reject).finally(cancel);
+        const fetching = shelf.fetchThumbnail(id, url);
+        const cancel = clock.after(THUMBNAIL_TIMEOUT_MS, () => {
+          reject(new Error("The thumbnail did not arrive"));
+          // A download cannot be called off, so it may yet end after its batch.
+          void attempt(fetching.then(() => context.changed([record.id])));
+        });
+        fetching.then(resolve, reject).finally(cancel);
       });
     }
   }

@@ -11,7 +11,7 @@ import {
   isOutdated,
   MediaError,
 } from "./failure";
-import { createUploadWindow } from "./uploadWindow";
+import { createRequestWindow } from "./requestWindow";
 
 const MOST_REPAIRS = 3;
 
@@ -37,7 +37,7 @@ function withoutLabels<Fields extends EditedFields>(fields: Fields) {
 export function createCourier(context: Context, stores: Stores) {
   const { api, files } = context;
   const { outbox, progress, copy } = stores;
-  const inWindow = createUploadWindow();
+  const requests = createRequestWindow();
 
   function storagePathOf(id: string, mediaId: string): string | undefined {
     const stored = copy.get(id)?.media.find((item) => item.id === mediaId);
@@ -45,7 +45,9 @@ export function createCourier(context: Context, stores: Stores) {
   }
 
   function toUpload(pending: Pending): Attachment[] {
-    const { id, attachments } = pending;
+    const { id, attachments, draft } = pending;
+    // What an edited record lacks is known only once it has been fetched.
+    if (!draft && !copy.get(id)) return [];
     return mediaIdsOf(pending, copy.get(id))
       .filter((mediaId) => !storagePathOf(id, mediaId))
       .flatMap((mediaId) => attachments.get(mediaId) ?? []);
@@ -75,6 +77,7 @@ export function createCourier(context: Context, stores: Stores) {
       );
       await progress.addUpload(trip.id, id, storagePath);
     } catch (error) {
+      if (!trip.signal.aborted && !answerOf(error)) requests.narrow();
       throw new MediaError(id, error);
     } finally {
       trip.sentBytes.delete(id);
@@ -86,7 +89,7 @@ export function createCourier(context: Context, stores: Stores) {
     const outcomes = await Promise.allSettled(
       items
         .filter((item) => item.kind !== "video")
-        .map((item) => inWindow(() => upload(trip, item))),
+        .map((item) => requests.upload(() => upload(trip, item))),
     );
     for (const outcome of outcomes)
       if (outcome.status === "rejected") throw outcome.reason;
@@ -103,56 +106,65 @@ export function createCourier(context: Context, stores: Stores) {
     return copy.apply({ items: [record] });
   }
 
+  async function refetch({ id, signal }: Trip): Promise<void> {
+    await keep(await api.observations.get(id, signal));
+  }
+
   // A repeat is answered with what the server already had, so edits stay queued for a PATCH of their own.
   async function create(
+    { id, signal }: Trip,
     pending: Pending,
     draft: NonNullable<Pending["draft"]>,
   ): Promise<void> {
-    if (!copy.get(pending.id))
-      await keep(
-        await api.observations.create({
-          ...withoutLabels({ ...draft.content, ...pending.edits }),
-          id: pending.id,
-          media: claimsOf(pending),
-        }),
-      );
+    const fields = withoutLabels({ ...draft.content, ...pending.edits });
+    const record = { ...fields, id, media: claimsOf(pending) };
+    if (!copy.get(id))
+      await keep(await api.observations.create(record, signal));
     await outbox.remove([draft.change]);
   }
 
   // `ifUpdatedAt` makes the server refuse this request should it arrive after a later one.
-  async function update(pending: Pending, stored: Observation): Promise<void> {
-    const { id, edits, mediaEdits, changes } = pending;
-    await outbox.rescan();
-    if (outbox.get(id) !== pending || copy.get(id) !== stored) return;
-    if (context.isClosed()) return;
+  async function update(
+    { id, signal }: Trip,
+    pending: Pending,
+    stored: Observation,
+  ): Promise<void> {
     const patch = {
-      ...withoutLabels(edits),
-      ...(mediaEdits.length > 0 && { media: claimsOf(pending) }),
+      ...withoutLabels(pending.edits),
+      ...(pending.mediaEdits.length > 0 && { media: claimsOf(pending) }),
       ifUpdatedAt: stored.updatedAt,
     };
-    await keep(await api.observations.update(id, patch));
-    await outbox.remove(changes);
+    // Another runtime may have sent these changes, and newer ones after them.
+    await outbox.rescan();
+    if (outbox.get(id) !== pending) return;
+    await keep(await api.observations.update(id, patch, signal));
+    await outbox.remove(pending.changes);
   }
 
-  async function takeStep(trip: Trip, pending: Pending): Promise<void> {
-    const { id, draft } = pending;
-    if (copy.wasDeleted(id)) return forgetDeleted(id);
-    if (pending.deleted) {
-      await api.observations.remove(id);
+  async function sendDocument(trip: Trip, pending: Pending): Promise<void> {
+    const { id, draft, deleted } = pending;
+    // Whatever changed while this waited its turn is left to the next step.
+    if (outbox.get(id) !== pending || toUpload(pending).length > 0) return;
+    if (deleted) {
+      await api.observations.remove(id, trip.signal);
       return forgetDeleted(id);
     }
+    if (draft) return create(trip, pending, draft);
     const stored = copy.get(id);
-    if (!stored && !draft) return keep(await api.observations.get(id));
-
-    const items = toUpload(pending);
-    if (items.length > 0) return uploadAll(trip, items);
-    if (draft) return create(pending, draft);
-    if (stored) return update(pending, stored);
+    return stored ? update(trip, pending, stored) : refetch(trip);
   }
 
-  async function repair(id: string, error: unknown): Promise<void> {
-    await progress.forgetUploads(id, answerOf(error)?.paths ?? []);
-    if (copy.get(id)) await keep(await api.observations.get(id));
+  function takeStep(trip: Trip, pending: Pending): Promise<void> {
+    if (copy.wasDeleted(trip.id)) return forgetDeleted(trip.id);
+    const items = toUpload(pending);
+    return items.length > 0
+      ? uploadAll(trip, items)
+      : requests.document(() => sendDocument(trip, pending));
+  }
+
+  async function repair(trip: Trip, error: unknown): Promise<void> {
+    await progress.forgetUploads(trip.id, answerOf(error)?.paths ?? []);
+    if (copy.get(trip.id)) await refetch(trip);
   }
 
   async function takeSteps(trip: Trip): Promise<void> {
@@ -163,9 +175,8 @@ export function createCourier(context: Context, stores: Stores) {
       try {
         await takeStep(trip, pending);
       } catch (error) {
-        if (!isOutdated(error) || trip.signal.aborted) throw error;
-        if ((repairs += 1) > MOST_REPAIRS) throw error;
-        await repair(trip.id, error);
+        if (!isOutdated(error) || (repairs += 1) > MOST_REPAIRS) throw error;
+        await repair(trip, error);
       }
     }
   }

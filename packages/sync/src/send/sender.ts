@@ -7,7 +7,7 @@ import { createCourier, type Trip } from "./courier";
 import { judge } from "./failure";
 import type { Gate } from "./gate";
 
-const RECORDS_AT_ONCE = 4;
+const RECORDS_AT_ONCE = 6;
 // One record may fail on its own account. This many in a row point to the server.
 const FAILURES_THAT_SHUT = 3;
 
@@ -155,7 +155,7 @@ export function createSender(
     isBusy: () => trips.size > 0,
     hurry: (ids: string[]) => ids.forEach((id) => hurried.add(id)),
 
-    /** Stops the uploads of one record, or of all, without counting a failure. */
+    /** Stops the requests of one record, or of all, without counting a failure. */
     callOff(id?: string): void {
       for (const trip of trips.values())
         if (!id || trip.id === id) trip.callOff();

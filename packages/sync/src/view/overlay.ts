@@ -82,6 +82,7 @@ export function overlay(
   if (!record || copy.wasDeleted(id)) return undefined;
   return {
     ...record,
+    owner: context.owner,
     syncState,
     onServer: stored !== undefined,
     media: record.media.map((item) => ({
