@@ -55,7 +55,7 @@ export function driveList({ page, records }: App) {
       await expect(async () => {
         mostMounted = Math.max(mostMounted, await records().count());
         if ((await row.count()) === 0) {
-          await list.evaluate(scrollOneScreen);
+          await list.evaluate(scrollToLowestRow);
           throw new Error("The row is further down");
         }
       }).toPass({ intervals: [0], timeout: 90_000 });
@@ -73,7 +73,11 @@ export function driveList({ page, records }: App) {
   };
 }
 
-async function scrollOneScreen(list: Element) {
-  list.scrollTop += list.clientHeight;
+// No further than what is mounted, so that a slow machine skips no row.
+async function scrollToLowestRow(list: Element) {
+  const tops = [...list.querySelectorAll('[data-testid="record"]')].map(
+    (row) => row.getBoundingClientRect().top,
+  );
+  list.scrollTop += Math.max(...tops) - list.getBoundingClientRect().top;
   await new Promise((drawn) => setTimeout(drawn, 40));
 }

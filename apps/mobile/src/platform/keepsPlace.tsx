@@ -1,2 +1,4 @@
-// On a phone a covered screen keeps its layout, so its lists need nothing.
-export { Fragment as KeepsPlace } from "react";
+/** On a phone a covered screen keeps its layout, so its list keeps its place unaided. */
+export function KeepsPlace(): null {
+  return null;
+}

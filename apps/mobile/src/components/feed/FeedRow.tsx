@@ -54,7 +54,9 @@ export const FeedRow = memo(function FeedRow({ record, unsent }: FeedRowProps) {
         <Column gap="xs" style={styles.words}>
           <Row style={styles.headline}>
             <SpeciesHeadline record={record} />
-            <Text color="label">{formats.observedDate(record.observedAt)}</Text>
+            <Text color="label" style={styles.date}>
+              {formats.observedDate(record.observedAt)}
+            </Text>
           </Row>
           <Row gap="xs" wrap>
             <RecordMarks record={record} />
@@ -92,6 +94,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: space.md,
   },
+  date: { flexShrink: 0 },
   shrink: { flexShrink: 1 },
   words: { paddingHorizontal: space.md, paddingVertical: space.sm },
   headline: { justifyContent: "space-between" },

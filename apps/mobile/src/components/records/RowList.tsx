@@ -47,7 +47,8 @@ export function RowList({ rows, bottomInset, ...rest }: RowListProps) {
   }, [rows]);
 
   return (
-    <KeepsPlace>
+    <>
+      <KeepsPlace />
       <FlashList
         {...rest}
         testID="record-list"
@@ -60,6 +61,6 @@ export function RowList({ rows, bottomInset, ...rest }: RowListProps) {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       />
-    </KeepsPlace>
+    </>
   );
 }

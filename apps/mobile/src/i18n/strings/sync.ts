@@ -7,9 +7,8 @@ const en = {
   sending: "Sending {{position, number}} of {{total, number}} · {{bytes}}",
   bytes: "{{sent}} of {{total}}",
   retrying: "{{count, number}} not sent · next try at {{time}}",
-  refused_one: "{{count, number}} record needs fixing before it can be sent",
-  refused_other:
-    "{{count, number}} records need fixing before they can be sent",
+  refused_one: "{{count, number}} record needs fixing to be sent",
+  refused_other: "{{count, number}} records need fixing to be sent",
   needsWifi: "{{count, number}} with video waiting for Wi-Fi",
   needsSignIn: "Your session has expired. Tap to sign in",
   downloading: "Downloading your records",

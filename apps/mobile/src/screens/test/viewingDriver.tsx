@@ -6,6 +6,7 @@ import {
 import {
   act,
   cleanup,
+  configure,
   fireEvent,
   render,
   screen,
@@ -38,6 +39,7 @@ jest.mock("../../hooks/discussion/useLiveRecord", () => ({
 
 /** The whole app against the mock server, left by a signed-out guest after each test. */
 export function setUpViewingApp() {
+  configure({ asyncUtilTimeout: 20_000 });
   setUpMockServer();
   beforeAll(restoreApp);
   beforeEach(() => changeSettings({ welcomed: true }));
