@@ -1,6 +1,13 @@
 import fc from "fast-check";
 import { useServer } from "../harness";
-import { oddHeader, oddPairs, oddText, oddValue, rawBody } from "./malformed";
+import {
+  oddHeader,
+  oddPairs,
+  oddText,
+  oddValue,
+  rawBody,
+  worstValues,
+} from "./malformed";
 import { setScene } from "./scene";
 import { isRead, publishedRoutes, table, wellFormedCall } from "./table";
 
@@ -25,37 +32,50 @@ function spoilersOf(route: string, { template, query, body }) {
   const fieldNames = Object.keys(
     requestBody?.content["application/json"].schema.properties ?? {},
   );
+  const idNames = template.match(/{\w+}/g) ?? [];
 
+  function withId(text) {
+    return {
+      path: template.replace(/{\w+}/g, encodeURIComponent(text.toWellFormed())),
+    };
+  }
+  function withQuery(pairs) {
+    const kept = Object.entries(query).filter(
+      ([name]) => !pairs.some(([odd]) => odd === name),
+    );
+    return { query: [...kept, ...pairs] };
+  }
+  function withFields(pairs) {
+    return { body: { ...body, ...Object.fromEntries(pairs) } };
+  }
   const header = oddHeader.map(([name, value]) => ({
     headers: { [name]: value },
   }));
-  const id = oddText.map((text) => ({
-    path: template.replace(/{\w+}/g, encodeURIComponent(text.toWellFormed())),
-  }));
-  const search = () =>
-    oddPairs(queryNames, oddText).map((pairs) => {
-      const kept = Object.entries(query).filter(
-        ([name]) => !pairs.some(([odd]) => odd === name),
-      );
-      return { query: [...kept, ...pairs] };
-    });
-  const fields = () =>
-    oddPairs(fieldNames, oddValue).map((pairs) => ({
-      body: { ...body, ...Object.fromEntries(pairs) },
-    }));
   const raw = rawBody.map(([type, content]) => ({
     body: new Blob([content]),
     headers: { "Content-Type": type },
   }));
 
-  // Repeated, so that a route is tried more often the more inputs it has.
-  return [
-    header,
-    ...(template.includes("{") ? [id, id] : []),
-    ...(isRead(route) ? [] : [raw, raw]),
-    ...queryNames.flatMap(() => [search(), search()]),
-    ...fieldNames.flatMap(() => [fields(), fields()]),
-  ];
+  return {
+    // One fault at a time, or the first refusal would hide the rest.
+    always: [
+      ...idNames.flatMap(() => worstValues.map(String).map(withId)),
+      ...queryNames.flatMap((name) =>
+        worstValues.map((value) => withQuery([[name, value]])),
+      ),
+      ...fieldNames.flatMap((name) =>
+        worstValues.map((value) => withFields([[name, value]])),
+      ),
+    ],
+    // One for each input, so that a route is tried more often the more it has.
+    random: [
+      header,
+      ...(isRead(route) ? [] : [raw, raw]),
+      ...idNames.map(() => oddText.map(withId)),
+      ...queryNames.map(() => oddPairs(queryNames, oddText).map(withQuery)),
+      ...fieldNames.map(() => oddPairs(fieldNames, oddValue).map(withFields)),
+    ],
+  };
 }
 
 test.each(Object.keys(table))(
@@ -63,14 +83,14 @@ test.each(Object.keys(table))(
   async (route) => {
     const scene = isRead(route) ? unchanging : await setScene(server, "public");
     const call = await wellFormedCall(route, scene);
-    const spoilers = spoilersOf(route, call);
+    const { always, random } = spoilersOf(route, call);
     // The owner would be refused these before the input is used.
     const caller = /suggestions$|agree$|leave$/.test(route)
       ? scene.stranger
       : scene.owner;
 
     await fc.assert(
-      fc.asyncProperty(fc.oneof(...spoilers), async (spoiled) => {
+      fc.asyncProperty(fc.oneof(...random), async (spoiled) => {
         const { method, path, query, body, headers } = { ...call, ...spoiled };
         const isJson =
           body && !(body instanceof Blob || body instanceof FormData);
@@ -90,7 +110,12 @@ test.each(Object.keys(table))(
         await answer.arrayBuffer();
         expect(answer.status).toBeLessThan(500);
       }),
-      { seed, endOnFailure: true, numRuns: RUNS_PER_INPUT * spoilers.length },
+      {
+        seed,
+        endOnFailure: true,
+        examples: always.map((spoiled) => [spoiled]),
+        numRuns: always.length + RUNS_PER_INPUT * random.length,
+      },
     );
   },
 );

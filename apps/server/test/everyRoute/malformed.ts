@@ -1,5 +1,21 @@
 import fc from "fast-check";
 
+/** What a database or a parser is likeliest to choke on. Every input gets each of these. */
+export const worstValues = [
+  "",
+  "a\0b",
+  "a\ud800b",
+  "'%\\",
+  "9".repeat(30),
+  "2147483648",
+  2 ** 31,
+  1e308,
+  1e-320,
+  -1.5,
+  null,
+  ["a\0b"],
+];
+
 // Values at the edge of what each kind of field takes, which get further in than noise does.
 const edgeTexts = [
   ...[
