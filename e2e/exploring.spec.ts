@@ -176,7 +176,7 @@ test("the whole country shows few markers with true counts, and 40 records on on
 
   await app.button("40 records, mostly Bird").click();
   await expect(app.link(/1 May 2019/)).toBeVisible();
-  await driveList(app).scrollTo(app.link(/1 May 1980/));
+  await driveList(app).scrollTo("1 May 1980");
 
   await app.link(/1 May 1980/).click();
   await app.button("Back").click();

@@ -115,7 +115,7 @@ test("at row 340 of a filtered list, editing a record and going back keeps the p
   await chooseGroup(app, "Bird");
 
   const row = app.records().filter({ hasText: /Wetland|River/ });
-  expect(await driveList(app).scrollTo(row)).toBeLessThan(MOST_MOUNTED);
+  expect(await driveList(app).scrollTo("Wetland")).toBeLessThan(MOST_MOUNTED);
   const { y } = await row.boundingBox();
   await row.click();
   await postRecords(other, 2, async () => ({
@@ -153,7 +153,7 @@ test("the feed keeps its place through an edit and a visit to another tab, and R
   await app.signIn(owner);
 
   const row = app.records().filter({ hasText: "The one" });
-  expect(await driveList(app).scrollTo(row)).toBeLessThan(MOST_MOUNTED);
+  expect(await driveList(app).scrollTo("The one")).toBeLessThan(MOST_MOUNTED);
   const { y } = await row.boundingBox();
   await row.click();
   await other.record({ note: "Just in" });

@@ -49,20 +49,15 @@ export async function coldStartOffline(app: App, route: string) {
 export function driveList({ page, records }: App) {
   const list = page.getByTestId("record-list").filter({ visible: true });
   return {
-    /** Scrolls down until the row is mounted, then brings it to the middle. Answers the most rows that were ever mounted. */
-    async scrollTo(row) {
+    /** Scrolls down until the row with this text is in the middle. Answers the most rows that were ever mounted. */
+    async scrollTo(text: string) {
       let mostMounted = 0;
       await expect(async () => {
-        mostMounted = Math.max(mostMounted, await records().count());
-        if ((await row.count()) === 0) {
-          await list.evaluate(scrollToLowestRow);
-          throw new Error("The row is further down");
-        }
-      }).toPass({ intervals: [0], timeout: 90_000 });
-      await row.evaluate((element) =>
-        element.scrollIntoView({ block: "center" }),
-      );
-      await expect(row).toBeInViewport();
+        const { mounted, found } = await list.evaluate(stepTowards, text);
+        mostMounted = Math.max(mostMounted, mounted);
+        expect(found, `a row with "${text}"`).toBe(true);
+      }).toPass({ intervals: [40], timeout: 90_000 });
+      await expect(records().filter({ hasText: text })).toBeInViewport();
       return mostMounted;
     },
     scrollToShare: (share: number) =>
@@ -73,11 +68,12 @@ export function driveList({ page, records }: App) {
   };
 }
 
-// No further than what is mounted, so that a slow machine skips no row.
-async function scrollToLowestRow(list: Element) {
-  const tops = [...list.querySelectorAll('[data-testid="record"]')].map(
-    (row) => row.getBoundingClientRect().top,
-  );
-  list.scrollTop += Math.max(...tops) - list.getBoundingClientRect().top;
-  await new Promise((drawn) => setTimeout(drawn, 40));
+// Looks and scrolls in one go, and no further than what is mounted, so that a slow machine skips no row.
+function stepTowards(list: Element, text: string) {
+  const rows = [...list.querySelectorAll('[data-testid="record"]')];
+  const wanted = rows.find((row) => row.textContent.includes(text));
+  const topOf = (element: Element) => element.getBoundingClientRect().top;
+  if (wanted) wanted.scrollIntoView({ block: "center" });
+  else list.scrollTop += Math.max(...rows.map(topOf)) - topOf(list);
+  return { mounted: rows.length, found: wanted !== undefined };
 }
