@@ -5,7 +5,7 @@ import pLimit from "p-limit";
 import { wholeNumber } from "./rig/options";
 import type { TrialResult } from "./trial";
 
-const TRIALS_A_BATCH = 500;
+const TRIALS_A_BATCH = 250;
 
 const { trials, seed, jobs } = new Command("npm run simulate --")
   .description("Runs the notebook against the server under seeded faults.")
@@ -28,6 +28,7 @@ const { trials, seed, jobs } = new Command("npm run simulate --")
 const events: Record<string, number> = {};
 const failures: Record<string, number[]> = {};
 let done = 0;
+let failed = 0;
 
 function runBatch(offset: number): Promise<TrialResult[]> {
   const seeds = [seed + offset, Math.min(TRIALS_A_BATCH, trials - offset)];
@@ -48,7 +49,10 @@ function tally(results: TrialResult[]): void {
     if (trials === 1) console.log([...log, violation?.message].join("\n"));
   }
   done += results.length;
-  console.log(`${done} of ${trials} trials, ${Math.round(process.uptime())} s`);
+  failed += results.filter(({ violation }) => violation).length;
+  console.log(
+    `${done} of ${trials} trials, ${failed} failed, ${Math.round(process.uptime())} s`,
+  );
 }
 
 const limit = pLimit(jobs);
@@ -63,6 +67,6 @@ for (const [kind, seeds] of Object.entries(failures))
   console.log(
     `${kind}: ${seeds.length}, with seeds ${seeds.slice(0, 8).join(", ")}`,
   );
-const failed = Object.values(failures).flat().length;
+
 console.log(`${failed} of ${trials} trials failed`);
 process.exitCode = failed > 0 ? 1 : 0;

@@ -224,6 +224,20 @@ describe("deleting", () => {
 });
 
 describe("two runtimes on one store", () => {
+  test("do not bring back a photo that one removed and the other still showed", async () => {
+    const phone = await startPhone(server);
+    const [a, b, c] = [1, 2, 3].map(() => phone.attach());
+    const id = await phone.saveSynced({ media: [a, b] });
+    const tab = await phone.openTab();
+    await phone.notebook.edit(id, { media: [{ id: a.id }] });
+    phone.clock.advance(1000);
+    await tab.edit(id, { media: [{ id: a.id }, { id: b.id }, c] });
+    await tab.close();
+
+    await phone.goOnline();
+    expect(idsOf((await phone.onServer())[0].media)).toEqual([a.id, c.id]);
+  });
+
   test("lose neither's drafts or edits, and send no old edit over a newer one", async () => {
     const phone = await startPhone(server);
     const id = await phone.saveSynced();

@@ -30,13 +30,17 @@ export function foldChanges(id: string, unordered: Change[]): Pending {
     mediaEdits: [],
     attachments: new Map(),
   };
+  // A second tab may still list an item that the first has removed.
+  const dropped = new Set<string>();
   for (const change of changes) {
     const { action } = change;
     if (action.kind === "delete")
       return { ...pending, deleted: true, attachments: new Map() };
 
-    for (const item of attachmentsOf(action))
+    for (const item of attachmentsOf(action)) {
       pending.attachments.set(item.id, item);
+      dropped.delete(item.id);
+    }
     if (action.kind === "create" && change === changes[0]) {
       pending.draft = { change, content: action.content };
       continue;
@@ -44,8 +48,13 @@ export function foldChanges(id: string, unordered: Change[]): Pending {
     const { media, ...fields } = action.content;
     const droppedIds = action.kind === "edit" ? action.droppedMediaIds : [];
     Object.assign(pending.edits, fields);
-    if (media) pending.mediaEdits.push({ ids: idsOf(media), droppedIds });
-    for (const droppedId of droppedIds) pending.attachments.delete(droppedId);
+    if (!media) continue;
+    const ids = idsOf(media).filter((mediaId) => !dropped.has(mediaId));
+    pending.mediaEdits.push({ ids, droppedIds });
+    for (const mediaId of droppedIds) {
+      pending.attachments.delete(mediaId);
+      dropped.add(mediaId);
+    }
   }
   return pending;
 }
