@@ -22,6 +22,8 @@ export function openHeavyReads(db: Db, dataDir: string): HeavyReads {
   const threads = new Piscina({
     filename: new URL("./readWorker.js", import.meta.url).href,
     workerData: { file: sqliteFileIn(dataDir) },
+    // The worker needs none of the loaders that this process may have been given.
+    execArgv: [],
     minThreads: 0,
     maxThreads: THREADS,
     idleTimeout: IDLE_MS,

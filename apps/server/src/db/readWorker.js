@@ -3,7 +3,6 @@ import Sqlite from "better-sqlite3";
 import { workerData } from "piscina";
 
 const connection = new Sqlite(workerData.file, { readonly: true });
-connection.pragma("temp_store = MEMORY");
 
 export default function read({ sql, parameters }) {
   return connection.prepare(sql).all(parameters);

@@ -1,5 +1,5 @@
 import Sqlite from "better-sqlite3";
-import { SqliteDialect, type Dialect } from "kysely";
+import { SqliteDialect, type Dialect, type SqliteStatement } from "kysely";
 
 const KEPT_STATEMENTS = 300;
 const BUSY_TIMEOUT_MS = 10_000;
@@ -10,13 +10,16 @@ export function sqliteDialect(file: string): Dialect {
   connection.pragma("synchronous = FULL");
   connection.pragma("foreign_keys = ON");
 
-  const statements = new Map<string, Sqlite.Statement>();
-  function prepare(sql: string): Sqlite.Statement {
+  const statements = new Map<string, SqliteStatement>();
+  function prepare(sql: string): SqliteStatement {
     let statement = statements.get(sql);
     if (!statement) {
       // A transaction that reads first cannot wait for another process's write
       // lock later on, so each takes it at the start.
-      statement = connection.prepare(sql === "begin" ? "begin immediate" : sql);
+      const prepared = connection.prepare(
+        sql === "begin" ? "begin immediate" : sql,
+      );
+      statement = prepared.reader ? withQuickRows(prepared) : prepared;
       if (statements.size >= KEPT_STATEMENTS) statements.clear();
       statements.set(sql, statement);
     }
@@ -31,4 +34,23 @@ export function sqliteDialect(file: string): Dialect {
     },
   };
   return new SqliteDialect({ database });
+}
+
+/** Filling copies of one blank row is far quicker than the driver's own way of making objects. */
+function withQuickRows(statement: Sqlite.Statement): SqliteStatement {
+  const names = statement.columns().map((column) => column.name);
+  const blank: Record<string, unknown> = Object.fromEntries(
+    names.map((name) => [name, null]),
+  );
+  return {
+    reader: true,
+    run: (parameters) => statement.run(parameters),
+    iterate: (parameters) => statement.raw(false).iterate(parameters),
+    all: (parameters) =>
+      (statement.raw().all(parameters) as unknown[][]).map((values) => {
+        const row = { ...blank };
+        for (let i = 0; i < names.length; i++) row[names[i]] = values[i];
+        return row;
+      }),
+  };
 }

@@ -32,16 +32,13 @@ export async function seedSpecies(db: Db): Promise<void> {
   });
 }
 
-export async function importEntries(
+export function importEntries(
   db: Db,
   entries: readonly Entry[],
 ): Promise<ListChanges> {
-  const changes = await db
+  return db
     .transaction()
     .execute((trx) => applyEntries(trx, entries, "import"));
-  // On PostgreSQL, a record saved during the import still saw its species' old grade.
-  const late = await db.transaction().execute(refreshProtection);
-  return { ...changes, obscuredRecords: changes.obscuredRecords + late };
 }
 
 async function applyEntries(

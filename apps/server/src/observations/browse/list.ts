@@ -10,14 +10,7 @@ import {
   type Entry,
   type ListingIndex,
 } from "./indexChoice";
-import {
-  allOf,
-  inScope,
-  testOf,
-  type Browsing,
-  type Search,
-  type Sql,
-} from "./search";
+import { allOf, inScope, type Browsing, type Search, type Sql } from "./search";
 
 /** How many listings a request may read on the thread that serves everyone. */
 const GLANCE_ROWS = 3000;
@@ -58,23 +51,21 @@ async function findKeys(
     ...withinDates(search, paging.sort),
   ]);
   const wanted = paging.limit + 1;
-  const narrow = narrowEntry(search);
-  const entry: Entry = narrow ?? { index };
-  const whole = sql<Key>`select seq, "observedMs" from ${matchesOf(db, search, entry)} and ${range} ${order} limit ${wanted}`;
+  function pageOf(entry: Entry) {
+    return sql<Key>`select seq, "observedMs" from ${matchesOf(db, search, entry)} and ${range} ${order} limit ${wanted}`;
+  }
+  const entry = narrowEntry(search) ?? { index };
   if (readsOnlyMatches(search, entry, paging.sort))
-    return (await whole.execute(db)).rows;
+    return (await pageOf(entry).execute(db)).rows;
 
   // Most filters fill a page from the newest listings. Only the rest need a search.
-  if (!namesOwnerOrSpecies(search)) {
-    const newest = sql`select * from ${listings(db, index)} where ${inScope(search)} and ${range} ${order} limit ${GLANCE_ROWS}`;
-    const tests = allOf(search.conditions.map(testOf));
-    const { rows } =
-      await sql<Key>`select seq, "observedMs" from (${newest}) as newest where ${tests} ${order} limit ${wanted}`.execute(
-        db,
-      );
-    if (rows.length === wanted) return rows;
-  }
-  return heavyReads.rows(whole);
+  const first = sql`from ${listings(db, index)} where ${inScope(search)} and ${range} ${order} limit 1`;
+  const isNew =
+    paging.sort === "created"
+      ? sql`seq > (select seq ${first}) - ${sql.lit(GLANCE_ROWS)}`
+      : sql`"observedMs" >= coalesce((select "observedMs" ${first} offset ${sql.lit(GLANCE_ROWS)}), ${Number.MIN_SAFE_INTEGER})`;
+  const { rows } = await pageOf({ index, test: isNew }).execute(db);
+  return rows.length === wanted ? rows : heavyReads.rows(pageOf(entry));
 }
 
 /** Whether the index gives the matches, and nothing else, already in order. */
@@ -88,12 +79,6 @@ function readsOnlyMatches(
     sort === "created" &&
     conditions.length === 1 &&
     ["byOwner", "bySpecies", "byRegion"].includes(index)
-  );
-}
-
-function namesOwnerOrSpecies({ conditions }: Search): boolean {
-  return conditions.some(
-    (c) => c.kind === "oneOf" && (c.facet === "owner" || c.facet === "species"),
   );
 }
 

@@ -2,6 +2,7 @@ import { sql } from "kysely";
 import type { Trx } from "../../db";
 import { missionScope } from "../listings";
 import {
+  lockAllRecords,
   lockRecords,
   updateRecords,
   type Revision,
@@ -38,6 +39,8 @@ export async function reviseRecord(
 
 /** Obscures the records of species that became protected, and says how many there were. */
 export async function refreshProtection(trx: Trx): Promise<number> {
+  // Else a record saved meanwhile would see the old grade, and not be seen here.
+  await lockAllRecords(trx);
   const protectedIds = trx
     .selectFrom("species")
     .select("id")

@@ -1,7 +1,10 @@
+import { sql } from "kysely";
 import { inBatches, isPostgres, type Db, type Trx } from "../../db";
 import { Refusal } from "../../http";
 import { fromRow, type StoredRecord } from "./storedRecord";
 import { canSee } from "./visibility";
+
+const RECORD_WRITES_LOCK = 7_301_002;
 
 export async function findRecord(
   db: Db,
@@ -23,8 +26,17 @@ export async function findVisibleRecord(
 ): Promise<StoredRecord> {
   const record = await findRecord(db, id);
   if (record && canSee(record, viewerId)) return record;
+  throw await absenceOf(db, id, viewerId);
+}
+
+/** Only its owner learns that a record was deleted. */
+export async function absenceOf(
+  db: Db,
+  id: string,
+  viewerId: string | null,
+): Promise<Refusal> {
   const deleted = viewerId !== null && (await hasDeleted(db, viewerId, id));
-  throw new Refusal(deleted ? "deleted" : "not_found");
+  return new Refusal(deleted ? "deleted" : "not_found");
 }
 
 export async function hasDeleted(
@@ -47,6 +59,10 @@ export async function hasDeleted(
  * misses none. On SQLite a transaction already excludes every other writer.
  */
 async function lockOwners(trx: Trx, ownerIds: string[]): Promise<number> {
+  if (isPostgres(trx))
+    await sql`select pg_advisory_xact_lock_shared(${RECORD_WRITES_LOCK})`.execute(
+      trx,
+    );
   let found = 0;
   for (const batch of inBatches([...new Set(ownerIds)].sort())) {
     const owners = await trx
@@ -59,6 +75,12 @@ async function lockOwners(trx: Trx, ownerIds: string[]): Promise<number> {
     found += owners.length;
   }
   return found;
+}
+
+/** Waits for every write to a record that is under way, and holds back the next until this transaction ends. */
+export async function lockAllRecords(trx: Trx): Promise<void> {
+  if (isPostgres(trx))
+    await sql`select pg_advisory_xact_lock(${RECORD_WRITES_LOCK})`.execute(trx);
 }
 
 export async function lockOwner(trx: Trx, ownerId: string): Promise<void> {

@@ -1,4 +1,7 @@
-import { refreshProtection } from "..";
+import { randomUUID } from "node:crypto";
+import { setTimeout } from "node:timers/promises";
+import { buildFields } from "@deulpan/domain/fixtures";
+import { createRecord, refreshProtection } from "..";
 import { useServer } from "../../../test/harness";
 import { addMission, addSpecies, ask, listAll, totals } from "./setup";
 
@@ -23,6 +26,15 @@ beforeAll(async () => {
 
 const read = async (client, { id }) =>
   (await client.get(`/observations/${id}`)).body;
+
+async function protect(trx, speciesId) {
+  await trx
+    .updateTable("species")
+    .set({ protectionGrade: "II" })
+    .where("id", "=", speciesId)
+    .execute();
+  await refreshProtection(trx);
+}
 
 async function expectObscured(owner, record) {
   const observer = owner.id;
@@ -93,15 +105,37 @@ describe("a protected species' place is obscured on every read", () => {
       if (how === "suggested")
         await bob.post(`/observations/${record.id}/suggestions`, { speciesId });
       expect(await read(bob, record)).toMatchObject(TRUE_PLACE);
-      await server.services.db.transaction().execute(async (trx) => {
-        await trx
-          .updateTable("species")
-          .set({ protectionGrade: "II" })
-          .where("id", "=", speciesId)
-          .execute();
-        await refreshProtection(trx);
-      });
+      await server.services.db
+        .transaction()
+        .execute((trx) => protect(trx, speciesId));
       await expectObscured(ann, record);
+    },
+  );
+
+  test.each(["record", "new grade"])(
+    "when the %s is still uncommitted as the other is written",
+    async (slow) => {
+      const speciesId = await addSpecies(server);
+      const fields = {
+        ...buildFields({ speciesId }),
+        id: randomUUID(),
+        media: [await ann.photo()],
+      };
+      const steps = [
+        (trx) => createRecord(trx, ann.id, fields),
+        (trx) => protect(trx, speciesId),
+      ];
+      const [first, second] = slow === "record" ? steps : steps.toReversed();
+      const { db } = server.services;
+      let rival;
+      await db.transaction().execute(async (trx) => {
+        await first(trx);
+        rival = db.transaction().execute(second);
+        // Long enough for the rival to finish, were it not made to wait.
+        await Promise.race([rival, setTimeout(300)]);
+      });
+      await rival;
+      await expectObscured(ann, fields);
     },
   );
 

@@ -1,15 +1,16 @@
 import type { Observation, SpeciesName } from "@deulpan/domain";
 import { toPerson } from "../../accounts";
 import type { Db } from "../../db";
-import { Refusal } from "../../http";
 import type { MediaLibrary } from "../../media";
 import {
+  absenceOf,
   canSee,
   fromRow,
   narrowsPlace,
   publicPlaceOf,
   type StoredRecord,
 } from "../store";
+import { readJoinedRows, type JoinedRow } from "./joinedRows";
 import { missionLabels, type MissionLabel } from "./missionLabels";
 
 export type Showing = { db: Db; media: MediaLibrary };
@@ -25,7 +26,7 @@ export async function showRecords(
 ): Promise<Observation[]> {
   if (seqs.length === 0) return [];
   const { viewerId, inPublicList } = viewing;
-  const rows = await readRows(db, seqs);
+  const rows = await readJoinedRows(db, seqs);
   const found = rows
     .filter((row) => canSee(row, inPublicList ? null : viewerId))
     .sort((a, b) => seqs.indexOf(a.seq) - seqs.indexOf(b.seq))
@@ -53,7 +54,7 @@ export async function showRecords(
 
 export async function showRecord(
   showing: Showing,
-  { seq }: StoredRecord,
+  { seq, id }: StoredRecord,
   viewerId: string | null,
 ): Promise<Observation> {
   const [shown] = await showRecords(showing, [seq], {
@@ -61,31 +62,11 @@ export async function showRecord(
     inPublicList: false,
   });
   // It was deleted or made private a moment ago.
-  if (!shown) throw new Refusal("not_found");
+  if (!shown) throw await absenceOf(showing.db, id, viewerId);
   return shown;
 }
 
-function readRows(db: Db, seqs: number[]) {
-  return db
-    .selectFrom("observations")
-    .innerJoin("users", "users.id", "observations.ownerId")
-    .leftJoin("species", "species.id", "observations.speciesId")
-    .selectAll("observations")
-    .select([
-      "users.displayName",
-      "users.avatarMediaId",
-      "species.scientificName",
-      "species.koreanName",
-      "species.taxonGroup as speciesGroup",
-      "species.nationalStatus",
-      "species.protectionGrade",
-    ])
-    .where("observations.seq", "in", seqs)
-    .execute();
-}
-type Row = Awaited<ReturnType<typeof readRows>>[number];
-
-function speciesOf(row: Row): SpeciesName | null {
+function speciesOf(row: JoinedRow): SpeciesName | null {
   if (row.speciesId === null) return null;
   return {
     id: row.speciesId,
