@@ -16,6 +16,6 @@ export function reusedQuery<Value, Row>(
       db,
       values,
     ).compile());
-    return (await db.executeQuery({ ...query, parameters: values })).rows;
+    return (await db.executeQuery<Row>({ ...query, parameters: values })).rows;
   };
 }
