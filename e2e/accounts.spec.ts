@@ -1,6 +1,7 @@
 import { readdir, readFile } from "node:fs/promises";
 import path from "node:path";
 import { expect, makePhoto, PASSWORD, test } from "./harness";
+import { driveForm } from "./harness/recordForm";
 
 test("the first run welcomes a newcomer once, and signing up leads to Home", async ({
   app,
@@ -207,4 +208,41 @@ test("the language and dark mode follow the settings, and outlive a restart", as
 
   await app.page.reload();
   await expect(app.text("저장 공간")).toHaveCSS("color", "rgb(250, 250, 250)");
+});
+
+test("an expired session still reads and records, and one sign-in sends what waited", async ({
+  app,
+  server,
+}) => {
+  const observer = await server.signUp();
+  await (await server.signUp()).record();
+  const signedIn = app.page.waitForResponse("**/auth/login");
+  await app.signIn(observer);
+  const { token } = await (await signedIn).json();
+  await server.guest.post("/auth/logout", undefined, {
+    Authorization: `Bearer ${token}`,
+  });
+
+  await app.open("explore");
+  await expect(app.records()).toHaveCount(1);
+  await app.tab("Home").click();
+  const form = driveForm(app);
+  await app.button("New record").click();
+  await form.typePin({ lat: 35.553, lng: 128.413 });
+  await form.attach("Camera", {
+    name: "find.jpg",
+    mimeType: "image/jpeg",
+    buffer: await makePhoto(),
+  });
+  await form.describe("Bird", "Wetland");
+  await form.save();
+  await app.button("Back").click();
+
+  await app.page.getByTestId("status-strip").filter({ visible: true }).click();
+  await expect(app.field("E-mail")).toHaveValue(observer.email);
+  await app.field("Password").fill(PASSWORD);
+  await app.button("Sign in").click();
+  await expect
+    .poll(async () => (await observer.get("/me")).body.recordCount)
+    .toBe(1);
 });

@@ -1,18 +1,26 @@
 import { createApiClient, type ApiClient } from "@deulpan/api-client";
+import { secureToken } from "../platform/secureToken";
 import { serverAddress } from "../platform/serverAddress";
 import { sendFile } from "../platform/upload";
+import { serverApi, serverTags } from "./serverApi";
 import { sessionChanged } from "./session";
 import { store } from "./store";
+
+function forgetToken(token: string): void {
+  if (store.getState().session.token !== token) return;
+  store.dispatch(sessionChanged({ token: null }));
+  // Left in the keychain, it is only refused once more.
+  secureToken.clear().catch(() => undefined);
+  // What was refused for the dead token can be read without one.
+  store.dispatch(serverApi.util.invalidateTags([...serverTags]));
+}
 
 function connect(getToken: () => string | null): ApiClient {
   return createApiClient({
     baseUrl: serverAddress,
     sendFile,
     getToken,
-    onSessionExpired(token) {
-      if (store.getState().session.token === token)
-        store.dispatch(sessionChanged({ token: null }));
-    },
+    onSessionExpired: forgetToken,
   });
 }
 

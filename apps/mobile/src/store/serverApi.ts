@@ -2,20 +2,22 @@ import { ApiError, type ApiFailure } from "@deulpan/api-client";
 import { limits, type Page, type PageQuery } from "@deulpan/domain";
 import { createApi, fakeBaseQuery } from "@reduxjs/toolkit/query/react";
 
+export const serverTags = [
+  "Record",
+  "Records",
+  "Suggestions",
+  "Comments",
+  "Mission",
+  "Missions",
+  "User",
+] as const;
+
 /** The cache of what the server says. Each area injects its own endpoints. */
 export const serverApi = createApi({
   reducerPath: "server",
   baseQuery: fakeBaseQuery<ApiFailure>(),
   refetchOnReconnect: true,
-  tagTypes: [
-    "Record",
-    "Records",
-    "Suggestions",
-    "Comments",
-    "Mission",
-    "Missions",
-    "User",
-  ],
+  tagTypes: serverTags,
   endpoints: () => ({}),
 });
 
