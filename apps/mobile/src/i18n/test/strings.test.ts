@@ -19,12 +19,13 @@ function textsIn(language) {
 const formatsIn = (language) =>
   createFormats(i18n.getFixedT(language), language);
 
+// Capitals alone, such as GPS, are written so in Korean too.
 test("nothing is left in English on a Korean screen", () => {
   const untranslated = textsIn("ko").filter(
     ([path, text]) =>
       !path.startsWith("common.formats") &&
       !/[가-힣]/.test(text) &&
-      /[a-z]{3}/i.test(text.replace(/{{.*?}}/g, "")),
+      /[a-z]{3}/.test(text.replace(/{{.*?}}/g, "")),
   );
   expect(untranslated).toEqual([]);
 });
