@@ -63,11 +63,12 @@ start_seaweed() {
     >"$folder/log" 2>&1 </dev/null &
   seaweed_pid=$!
 
-  # The first write can stall while volumes are made, so it is done here and not in a test.
-  local put=(curl -fsS -o /dev/null -X PUT --retry 60 --retry-delay 1 --retry-all-errors
-    --aws-sigv4 aws:amz:us-east-1:s3 -u "$TEST_S3_ACCESS_KEY_ID:$TEST_S3_SECRET_ACCESS_KEY"
-    -H "x-amz-content-sha256: UNSIGNED-PAYLOAD")
+  # A new master takes 15 s to make a bucket's volumes, and writes fail until it has.
+  local ask=(curl -fsS -o /dev/null --retry 60 --retry-delay 1 --retry-all-errors)
+  local put=("${ask[@]}" -X PUT -H "x-amz-content-sha256: UNSIGNED-PAYLOAD"
+    --aws-sigv4 aws:amz:us-east-1:s3 -u "$TEST_S3_ACCESS_KEY_ID:$TEST_S3_SECRET_ACCESS_KEY")
   "${put[@]}" "$TEST_S3_ENDPOINT/$TEST_S3_BUCKET" 2>/dev/null &&
+    "${ask[@]}" "http://127.0.0.1:$((port + 2))/vol/grow?collection=$TEST_S3_BUCKET&count=7" &&
     "${put[@]}" --data ready "$TEST_S3_ENDPOINT/$TEST_S3_BUCKET/ready" && return
   tail -20 "$folder/log" >&2
   return 1
@@ -84,7 +85,7 @@ start_services() {
 }
 
 stop_services() {
-  [ -z "${seaweed_pid:-}" ] || kill -KILL "$seaweed_pid" || true
+  [ -z "${seaweed_pid:-}" ] || { kill -KILL "$seaweed_pid" && wait "$seaweed_pid"; } 2>/dev/null || true
   as_database_owner "$postgres_bin/pg_ctl" -D "$services_dir/postgres" -s -m immediate stop || true
   rm -rf "$services_dir"
   unset seaweed_pid TEST_DATABASE_URL TEST_S3_ENDPOINT

@@ -35,22 +35,24 @@ test(`every acknowledged record and file outlives ${KILLS} kills under writes`, 
 
   for (let kill = 0; kill < KILLS; kill++) {
     const client = createClient(server.url, token);
-    const before = recordIds.length;
+    let firstStored;
+    const oneIsStored = new Promise((resolve) => (firstStored = resolve));
     async function write() {
       for (;;) {
         const photo = await client.photo();
         unposted.add(photo);
         recordIds.push((await client.record({ media: [photo] })).id);
         unposted.delete(photo);
+        firstStored();
       }
     }
     const writers = Promise.allSettled([write(), write(), write(), write()]);
-    while (recordIds.length === before) await sleep(2);
+    await Promise.race([oneIsStored, writers]);
     await sleep(kill % 25);
     await server.stop("SIGKILL");
     // Each stopped because its connection broke, not because it was refused.
     for (const { reason } of await writers)
-      expect(reason.name).toBe("TypeError");
+      expect(String(reason)).toMatch(/^TypeError/);
     server = await spawnServer(env);
   }
 
