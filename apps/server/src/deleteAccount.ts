@@ -30,7 +30,7 @@ export function deleteAccountRoute(
         await deleteUser(trx, id);
         return fileKeys.concat(others);
       });
-      live.ownerDeleted(id);
+      await live.ownerDeleted(id);
       await media.removeFiles(released);
       return reply.code(204).send();
     },

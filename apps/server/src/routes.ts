@@ -16,9 +16,9 @@ import { weatherRoutes } from "./weather";
 
 export async function addRoutes(app: Api, services: Services): Promise<void> {
   healthRoutes(app, services);
-  authRoutes(app, services);
+  authRoutes(app, services, services.live.sessionsEnded);
   linkRoutes(app, services);
-  profileRoutes(app, services);
+  profileRoutes(app, services, services.live.sessionsEnded);
   deleteAccountRoute(app, services);
   mediaRoutes(app, services);
   observationRoutes(app, services, services.live.recordChanged);

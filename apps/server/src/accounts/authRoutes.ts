@@ -1,9 +1,16 @@
 import { sessionSchema, signInSchema, signUpSchema } from "@deulpan/domain";
 import { hash, verify } from "@node-rs/argon2";
 import type { Db } from "../db";
-import { bearerToken, noContent, Refusal, signedIn, type Api } from "../http";
+import {
+  bearerToken,
+  callerId,
+  noContent,
+  Refusal,
+  signedIn,
+  type Api,
+} from "../http";
 import { countAttempt, forgiveAttempts } from "./attempts";
-import { endSession, startSession } from "./sessions";
+import { endSession, startSession, type OnSessionsEnded } from "./sessions";
 import { createUser, findUser } from "./users";
 
 async function isRightPassword(
@@ -16,7 +23,11 @@ async function isRightPassword(
   return false;
 }
 
-export function authRoutes(app: Api, { db }: { db: Db }): void {
+export function authRoutes(
+  app: Api,
+  { db }: { db: Db },
+  onSessionsEnded: OnSessionsEnded,
+): void {
   app.post(
     "/auth/signup",
     {
@@ -73,6 +84,7 @@ export function authRoutes(app: Api, { db }: { db: Db }): void {
     },
     async (request, reply) => {
       await endSession(db, bearerToken(request)!);
+      await onSessionsEnded(callerId(request));
       return reply.code(204).send();
     },
   );

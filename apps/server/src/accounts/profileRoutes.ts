@@ -21,7 +21,7 @@ import {
 } from "../http";
 import { claimAvatar, type MediaLibrary } from "../media";
 import { searchUsers } from "./searchUsers";
-import { endOtherSessions } from "./sessions";
+import { endOtherSessions, type OnSessionsEnded } from "./sessions";
 import { findUser, nameColumns, toAccount, toUser } from "./users";
 
 const searchSchema = pageQuerySchema.extend({
@@ -34,6 +34,7 @@ const searchSchema = pageQuerySchema.extend({
 export function profileRoutes(
   app: Api,
   { db, media }: { db: Db; media: MediaLibrary },
+  onSessionsEnded: OnSessionsEnded,
 ): void {
   async function readAccount(id: string): Promise<Account> {
     const user = await findUser(db, "id", id);
@@ -85,6 +86,7 @@ export function profileRoutes(
         await user.set({ avatarMediaId: claim.mediaId }).execute();
         return claim.released;
       });
+      if (password) await onSessionsEnded(id);
       await media.removeFiles(released);
       return readAccount(id);
     },

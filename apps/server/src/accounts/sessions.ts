@@ -6,6 +6,9 @@ import { toAccount } from "./users";
 
 const SESSION_MS = 365 * 86_400_000;
 
+/** Called after the commit, for whatever the ended sessions still hold open. */
+export type OnSessionsEnded = (userId: string) => Promise<void>;
+
 export async function startSession(db: Db, user: UserRow): Promise<Session> {
   const token = newToken();
   await db

@@ -59,6 +59,8 @@ export async function openLiveBus(
     recordChanged,
     ownerDeleted: (ownerId: string) =>
       publish({ kind: "ownerDeleted", ownerId }),
+    sessionsEnded: (userId: string) =>
+      publish({ kind: "sessionsEnded", userId }),
     close: async () => relay?.close(),
   };
 }

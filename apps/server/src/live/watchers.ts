@@ -13,7 +13,8 @@ export type Audience = Pick<StoredRecord, "id" | "ownerId" | "visibility">;
 export type Notice =
   | { kind: "changed"; record: Audience; event?: LiveEvent }
   | { kind: "deleted"; id: string }
-  | { kind: "ownerDeleted"; ownerId: string };
+  | { kind: "ownerDeleted"; ownerId: string }
+  | { kind: "sessionsEnded"; userId: string };
 
 export type Watcher = {
   socket: WebSocket;
@@ -47,6 +48,11 @@ export function createWatchers() {
         all()
           .filter((watcher) => watcher.ownerId === notice.ownerId)
           .forEach(dismiss);
+      } else if (notice.kind === "sessionsEnded") {
+        // Only a session that still holds gets through the next handshake.
+        all()
+          .filter((watcher) => watcher.viewerId === notice.userId)
+          .forEach(askToReconnect);
       } else {
         const message = notice.event && JSON.stringify(notice.event);
         for (const watcher of byRecord.get(notice.record.id) ?? []) {
@@ -58,9 +64,13 @@ export function createWatchers() {
 
     /** Makes every client reconnect, and so refetch. */
     restart(): void {
-      for (const { socket } of all()) socket.close(RESTART_CODE);
+      all().forEach(askToReconnect);
     },
   };
+}
+
+function askToReconnect({ socket }: Watcher): void {
+  socket.close(RESTART_CODE);
 }
 
 export function dismiss({ socket }: Watcher): void {

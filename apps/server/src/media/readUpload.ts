@@ -1,9 +1,12 @@
-import { idSchema, limits } from "@deulpan/domain";
+import { idSchema, limits, type MediaKind } from "@deulpan/domain";
 import type { MultipartFile } from "@fastify/multipart";
 import type { FastifyRequest } from "fastify";
+import { fileTypeFromBuffer } from "file-type";
 import { z } from "zod";
 import { Refusal } from "../http";
 import type { Upload } from "./addMedia";
+import { likelyKindOf } from "./fileTypes";
+import { enforceLimits } from "./prepared";
 
 const LARGEST_FILE = Math.max(...Object.values(limits.mediaBytes));
 const ENVELOPE_BYTES = 64 * 1024;
@@ -26,15 +29,30 @@ async function* wholeFile({ file }: MultipartFile): AsyncIterable<Uint8Array> {
   if (file.truncated) throw new Refusal("file_too_large");
 }
 
+/** Refuses an oversized photo or sound as soon as its first bytes tell what it is. */
+async function* withinItsLimit(
+  content: AsyncIterable<Uint8Array>,
+  promisedBytes: number,
+): AsyncIterable<Uint8Array> {
+  let kind: MediaKind | undefined;
+  let bytes = 0;
+  for await (const chunk of content) {
+    if (bytes === 0) {
+      const type = await fileTypeFromBuffer(chunk).catch(() => undefined);
+      kind = likelyKindOf(type?.ext);
+    }
+    bytes += chunk.length;
+    if (kind) enforceLimits({ kind, bytes: Math.max(bytes, promisedBytes) });
+    yield chunk;
+  }
+}
+
 export async function readUpload(
   request: FastifyRequest,
 ): Promise<Omit<Upload, "ownerId">> {
-  if (
-    Number(request.headers["content-length"]) >
-    LARGEST_FILE + ENVELOPE_BYTES
-  ) {
-    throw new Refusal("file_too_large");
-  }
+  const promisedBytes =
+    Number(request.headers["content-length"] ?? 0) - ENVELOPE_BYTES;
+  if (promisedBytes > LARGEST_FILE) throw new Refusal("file_too_large");
   const part = await request
     .file({ limits: { fileSize: LARGEST_FILE, fields: 10, fieldSize: 1024 } })
     .catch(() => undefined);
@@ -43,5 +61,8 @@ export async function readUpload(
   }
   const field = part.fields.id;
   const id = field && ("value" in field ? field.value : field);
-  return { ...fieldsSchema.parse({ id }), content: wholeFile(part) };
+  return {
+    ...fieldsSchema.parse({ id }),
+    content: withinItsLimit(wholeFile(part), promisedBytes),
+  };
 }

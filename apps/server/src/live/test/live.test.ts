@@ -4,7 +4,12 @@ import { request } from "node:http";
 import { LIVE_GONE_CODE, liveEventSchema } from "@deulpan/domain";
 import { jest } from "@jest/globals";
 import { signUpAll, species, watch } from "../../../test/community";
-import { startTestServer, useServer } from "../../../test/harness";
+import {
+  createClient,
+  PASSWORD,
+  startTestServer,
+  useServer,
+} from "../../../test/harness";
 
 const server = useServer();
 let owner, b, c, d, id, path;
@@ -97,6 +102,34 @@ test("deleting an account closes the sockets on its records alone", async () => 
   await b.post(`${path}/comments`, { text: "Still here" });
   expect(await kept.received(1)).toHaveLength(1);
 });
+
+test.each([
+  ["signing out", (old) => old.post("/auth/logout")],
+  [
+    "a new password",
+    (_old, fresh) => fresh.patch("/me", { password: "another one" }),
+  ],
+])(
+  "%s closes the ended session's sockets, and nobody else's",
+  async (_name, endSession) => {
+    const old = await server.signUp();
+    const { body } = await old.post("/auth/login", {
+      email: old.email,
+      password: PASSWORD,
+    });
+    const secret = await old.record({ visibility: "private" });
+    const ended = await watch(server, secret.id, byHeader(old));
+    const kept = await watch(server, id, byHeader(b));
+
+    await endSession(old, createClient(server.url, body.token));
+    expect(await ended.closed).not.toBe(LIVE_GONE_CODE);
+    await expect(watch(server, secret.id, byHeader(old))).rejects.toThrow(
+      "401",
+    );
+    await c.post(`${path}/comments`, { text: "Still here" });
+    expect(await kept.received(1)).toHaveLength(1);
+  },
+);
 
 test("a dead token is refused at the handshake", async () => {
   await expect(

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { once } from "node:events";
 import { readdir } from "node:fs/promises";
 import { request } from "node:http";
 import { setTimeout as sleep } from "node:timers/promises";
@@ -17,6 +18,23 @@ beforeAll(async () => {
 });
 
 const download = async (url) => (await server.guest.get(url)).body;
+
+function beginUpload(firstBytes, headers = {}) {
+  const upload = request(`${server.url}/media`, {
+    method: "POST",
+    headers: {
+      Authorization: `Bearer ${ann.token}`,
+      "Content-Type": "multipart/form-data; boundary=b",
+      ...headers,
+    },
+  });
+  upload.on("error", () => {});
+  upload.write(
+    '--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n',
+  );
+  upload.write(firstBytes);
+  return upload;
+}
 
 describe("a photo", () => {
   test.each([
@@ -243,20 +261,22 @@ describe("a refused upload names its cause and leaves nothing behind", () => {
     expect(response.status).toBe(422);
   });
 
+  test.each([
+    ["photo", makePhoto, 60],
+    ["sound", () => Buffer.from("RIFF\0\0\0\0WAVEfmt ".padEnd(200)), 60],
+    ["video", makeClip, 600],
+  ])("an oversized %s, after its first bytes", async (_kind, make, mb) => {
+    const upload = beginUpload(await make(), {
+      "Content-Length": mb * 2 ** 20,
+    });
+    const [answer] = await once(upload, "response");
+    upload.destroy();
+    expect(answer.statusCode).toBe(413);
+  });
+
   test("a sender who loses the signal halfway", async () => {
     const incoming = () => readdir(`${server.env.DATA_DIR}/incoming`);
-    const upload = request(`${server.url}/media`, {
-      method: "POST",
-      headers: {
-        Authorization: `Bearer ${ann.token}`,
-        "Content-Type": "multipart/form-data; boundary=b",
-      },
-    });
-    upload.on("error", () => {});
-    upload.write(
-      '--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n',
-    );
-    upload.write(await makePhoto());
+    const upload = beginUpload(await makePhoto());
     while ((await incoming()).length === 0) await sleep(5);
 
     const before = await storedFiles(server);
