@@ -111,7 +111,7 @@ test("erasing an account leaves only the other's drafts", async () => {
   const phone = await startPhone(server);
   const photo = phone.attach();
   await phone.save({ media: [photo] });
-  const othersKeys = phone.keys("outbox");
+  const othersKeys = phone.keys("");
 
   await phone.signIn(await server.addAccount());
   await phone.saveSynced();

@@ -31,6 +31,13 @@ export async function checkScreen(world: World): Promise<void> {
   }
 }
 
+/** What was made private or deleted is hidden, even while its video waits for Wi-Fi. */
+export async function checkHidden(world: World): Promise<void> {
+  const observer = world.observer();
+  for (const { id, visibility } of await recordsOnServer(observer))
+    if (visibility === "public") observer.model.exposed(id);
+}
+
 /** With the faults over, the server and every tab hold exactly what the observer was told. */
 export async function checkEnd(world: World): Promise<void> {
   const observer = world.observer();

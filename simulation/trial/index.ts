@@ -1,7 +1,7 @@
 import { setImmediate as settle } from "node:timers/promises";
 import type { Notebook } from "@deulpan/sync";
 import { cutWires, type Server } from "../rig";
-import { checkEnd, checkScreen } from "./checks";
+import { checkEnd, checkHidden, checkScreen } from "./checks";
 import { Violation } from "./model";
 import * as observerActions from "./observerActions";
 import { createWorld, type World } from "./world";
@@ -14,12 +14,7 @@ const events = {
   ...observerActions,
   checkScreen,
 
-  async traffic({ dice, link }: World) {
-    for (let left = dice.between(1, 5); left > 0; left -= 1) {
-      await settle();
-      await link.step(true);
-    }
-  },
+  traffic: (world: World) => world.carryRequests(world.dice.between(1, 5)),
 
   lateRequests: ({ link }: World) => link.deliverStalled(),
 
@@ -110,17 +105,22 @@ async function runToRest({ link }: World): Promise<void> {
   throw new Violation("endless requests", {});
 }
 
+async function syncTabs(world: World): Promise<void> {
+  for (const tab of world.phone.tabs) void tab.syncNow();
+  await runToRest(world);
+}
+
 async function recover(world: World): Promise<void> {
   const { phone, link } = world;
   phone.killAfterWrites(Infinity);
   phone.refuseWrites(0);
-  phone.device.network.switchTo("wifi");
 
   const first = world.observer();
   const others = world.observers.filter(
     (observer) => observer !== first && observer.model.ids().length > 0,
   );
   for (const observer of [first, ...others]) {
+    phone.device.network.switchTo("mobile");
     await world.signIn(observer);
     await world.ensureRunning();
     await runToRest(world);
@@ -128,8 +128,13 @@ async function recover(world: World): Promise<void> {
     phone.device.clock.advance(MINUTE_MS);
     await runToRest(world);
     await link.deliverStalled();
-    for (const tab of phone.tabs) void tab.syncNow();
+    await syncTabs(world);
+    await checkHidden(world);
+
+    phone.device.network.switchTo("wifi");
     await runToRest(world);
+    // One tab may have sent what the other has yet to read.
+    if (world.tabCount > 1) await syncTabs(world);
     await checkEnd(world);
   }
 }

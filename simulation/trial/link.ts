@@ -34,6 +34,7 @@ type Watcher = {
 /** Holds every request until the trial picks it, and then decides its fate. */
 export function createLink(server: Server, dice: Dice, watcher: Watcher) {
   const inFlight: InFlight[] = [];
+  const stalled: WireRequest[] = [];
 
   async function serve(request: WireRequest): Promise<RawAnswer> {
     const answer = await server.answer(request);
@@ -71,8 +72,6 @@ export function createLink(server: Server, dice: Dice, watcher: Watcher) {
     }
   }
 
-  const stalled: WireRequest[] = [];
-
   function take<Item>(items: Item[]): Item {
     return items.splice(dice.between(0, items.length - 1), 1)[0];
   }
@@ -87,7 +86,7 @@ export function createLink(server: Server, dice: Dice, watcher: Watcher) {
         request.signal?.addEventListener("abort", () => giveUp(flight));
       }),
 
-    /** Moves one request along, whichever was sent first. */
+    /** Moves one request along, not always the one that was sent first. */
     async step(faulty: boolean): Promise<void> {
       if (inFlight.length === 0) return;
       const flight = take(inFlight);

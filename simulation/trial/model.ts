@@ -78,6 +78,13 @@ export function createModel(mediaOrderCounts: boolean) {
       throw new Violation(kind, { where, id, told, seen });
     },
 
+    /** Others may see a record only if the observer may have left it public. */
+    exposed(id: string): void {
+      const told = statesOf(id);
+      if (!told.some((facts) => facts?.visibility === "public"))
+        throw new Violation("left public", { id, told });
+    },
+
     /** A record on the server holds a list of media that the observer saved, never a part of one. */
     published(id: string, mediaIds: string[]): void {
       const lists = mediaLists.get(id);

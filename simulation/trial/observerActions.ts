@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { setImmediate as settle } from "node:timers/promises";
 import type { Attachment, Notebook, RecordContent } from "@deulpan/sync";
 import { attach, buildContent } from "../rig";
 import { factsOf, Violation, type Facts } from "./model";
@@ -7,7 +8,7 @@ import type { World } from "./world";
 type FormValues = { id: string; content: RecordContent };
 
 function attachOne({ dice, phone }: World): Attachment {
-  const kind = dice.weighted({ photo: 3, audio: 6, video: 1 });
+  const kind = dice.weighted({ photo: 3, audio: 5, video: 2 });
   return attach(phone.device.disk, kind);
 }
 
@@ -74,7 +75,32 @@ export async function save(world: World, tab: Notebook): Promise<void> {
   );
   if (outcome === "failed") return;
   observer.formId = null;
-  if (outcome === "saved") await world.outcomeOf(tab.forms.discard("new"));
+  if (outcome !== "saved") return;
+  await world.outcomeOf(tab.forms.discard("new"));
+
+  const other = world.phone.tabs.find((open) => open !== tab);
+  if (other && world.dice.chance(50)) await saveAgain(world, other, values);
+}
+
+/** The other tab had the same form open, and saves it with changes of its own. */
+async function saveAgain(
+  world: World,
+  tab: Notebook,
+  { id, content }: FormValues,
+): Promise<void> {
+  const { dice, phone } = world;
+  await world.carryRequests(dice.between(0, 10));
+  await settle();
+  if (!phone.tabs.includes(tab)) return;
+  phone.device.clock.advance(1000);
+  world.note("saveAgain");
+  const changed = { ...content, count: dice.between(2, 999) };
+  await perform(
+    world,
+    id,
+    () => factsOf(changed),
+    () => tab.save(id, changed),
+  );
 }
 
 export async function editFields(world: World, tab: Notebook): Promise<void> {
@@ -115,11 +141,13 @@ export async function editMedia(world: World, tab: Notebook): Promise<void> {
           ...before.filter((id) => id !== dropped?.id),
           ...added.map(({ id }) => id),
         ];
+  const hiding = dice.chance(30) && ({ visibility: "private" } as const);
   await perform(
     world,
     record.id,
-    (facts) => facts && { ...facts, mediaIds: idsAfter(facts.mediaIds) },
-    () => tab.edit(record.id, { media }),
+    (facts) =>
+      facts && { ...facts, ...hiding, mediaIds: idsAfter(facts.mediaIds) },
+    () => tab.edit(record.id, { ...hiding, media }),
   );
 }
 

@@ -13,6 +13,7 @@ export function createPhone(
   note: (event: string) => void,
 ) {
   const device = createMemoryDevice((url) => fetchFile(link.carry, url));
+  const videoOnWifiOnly = dice.chance(50);
   const session = {
     account: null as Account | null,
     token: null as string | null,
@@ -99,7 +100,10 @@ export function createPhone(
         },
       },
     );
-    const notebook = await openOn(portsFor(own), account.person, { api });
+    const notebook = await openOn(portsFor(own), account.person, {
+      api,
+      videoOnWifiOnly: () => videoOnWifiOnly,
+    });
     // The app draws every change.
     notebook.subscribe(notebook.snapshot);
     phone.tabs.push(notebook);

@@ -72,6 +72,14 @@ export async function createWorld(server: Server, seed: number, log: string[]) {
     outcomeOf,
     observer: () => phone.session.account as Observer,
 
+    /** Moves requests along, each to a fate of the dice's choosing. */
+    async carryRequests(count: number): Promise<void> {
+      for (let left = count; left > 0; left -= 1) {
+        await settle();
+        await link.step(true);
+      }
+    },
+
     /** Starts the app if it is not running. It may die again while it starts. */
     async ensureRunning(): Promise<void> {
       while (phone.tabs.length < tabCount)

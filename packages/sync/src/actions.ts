@@ -16,12 +16,23 @@ export function editOf(
   return { kind: "edit", content, droppedMediaIds };
 }
 
-/** A first Save makes a draft. Another under the same id is an edit of what differs. */
-export function saveOf(
-  shown: NotebookRecord | undefined,
+/** The Save of a record that this runtime has not seen, given the media of any earlier Save. */
+export function draftOf(
+  content: RecordContent,
+  earlierMediaIds: string[] | undefined,
+): Action {
+  const keptIds = idsOf(content.media);
+  const droppedMediaIds = earlierMediaIds?.filter(
+    (id) => !keptIds.includes(id),
+  );
+  return { kind: "create", content, droppedMediaIds };
+}
+
+/** Another Save under the same id is an edit of what differs. */
+export function resaveOf(
+  shown: NotebookRecord,
   content: RecordContent,
 ): Action | null {
-  if (!shown) return { kind: "create", content };
   const differing = (Object.keys(content) as (keyof RecordContent)[]).filter(
     (field) =>
       field === "media"

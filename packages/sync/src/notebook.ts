@@ -1,4 +1,5 @@
-import { editOf, saveOf } from "./actions";
+import { dequal } from "dequal/lite";
+import { draftOf, editOf, resaveOf } from "./actions";
 import type { KeyValueStore } from "./ports";
 import { openRunner } from "./runner";
 import { openStores } from "./store";
@@ -6,6 +7,7 @@ import { attachmentsOf, type Action } from "./store/change";
 import type { Context } from "./store/context";
 import { createForms } from "./store/forms";
 import { idsOf } from "./store/pending";
+import { noteSave } from "./store/saves";
 import { attempt } from "./store/values";
 import type {
   Notebook,
@@ -67,12 +69,10 @@ export async function openNotebook(
 
   async function record(
     id: string,
-    decide: (shown: NotebookRecord | undefined) => Action | null,
+    decide: (shown: NotebookRecord | undefined) => Promise<Action | null>,
   ): Promise<void> {
-    let action: Action | null = null;
-    await outbox.append(
-      id,
-      () => (action = decide(overlay(context, stores, id))),
+    const action = await outbox.append(id, () =>
+      decide(overlay(context, stores, id)),
     );
     if (action) send(id, action);
   }
@@ -102,13 +102,15 @@ export async function openNotebook(
     },
 
     save: (id, content) =>
-      record(id, (shown) => {
+      record(id, async (shown) => {
         refuseDeleted(id);
-        return saveOf(shown, content);
+        return shown
+          ? resaveOf(shown, content)
+          : draftOf(content, await noteSave(context, id, idsOf(content.media)));
       }),
 
     edit: (id, changes) =>
-      record(id, (shown) => {
+      record(id, async (shown) => {
         refuseDeleted(id);
         if (!shown) throw new Error("This record is not on this phone");
         return editOf(shown, changes);
@@ -118,7 +120,7 @@ export async function openNotebook(
     async remove(id) {
       const { changes = [], deleted } = outbox.get(id) ?? {};
       if (deleted) return;
-      await record(id, () => ({ kind: "delete" }));
+      await record(id, async () => ({ kind: "delete" }));
       const names = changes
         .flatMap(({ action }) => attachmentsOf(action))
         .map((item) => item.fileName);
@@ -128,6 +130,12 @@ export async function openNotebook(
     async absorb(fresh) {
       if (!closed && fresh.ownerId === options.owner.id)
         await copy.apply({ items: [fresh] });
+    },
+
+    setOwner(owner) {
+      if (owner.id !== options.owner.id || dequal(owner, context.owner)) return;
+      context.owner = owner;
+      context.changed(idsOf([...copy.all(), ...outbox.all()]));
     },
 
     syncNow: runner.syncNow,

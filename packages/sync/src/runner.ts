@@ -56,7 +56,9 @@ export async function openRunner(context: Context, stores: Stores) {
     if (mustStop()) return;
     try {
       await receiver.pullRecords();
-      if (sender.isBusy() || mustStop()) return;
+      // The news may be of a draft that got through unanswered, and must now be hidden.
+      if (sender.isBusy()) return void sender.drain();
+      if (mustStop()) return;
       await attempt(shelf.tidy());
       await receiver.pullThumbnails(() => mustStop() || sender.isBusy());
       receiveBackoff = null;

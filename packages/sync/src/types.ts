@@ -123,6 +123,8 @@ export type Notebook = {
   remove(id: string): Promise<void>;
   /** Takes in a fresher server copy of an own record, such as one read by id. */
   absorb(record: Observation): Promise<void>;
+  /** Shows the owner's new name or photo on every record. */
+  setOwner(owner: Person): void;
   /** Sends and downloads now, whatever the back-off. Resolves when the run ends; never rejects. */
   syncNow(): Promise<void>;
   /** As `syncNow`, but only what is due: for the background task. */
@@ -133,7 +135,7 @@ export type Notebook = {
   forms: {
     load(slot: string): Promise<OpenForm | null>;
     store(slot: string, form: OpenForm): Promise<void>;
-    /** Also deletes the form's files that no record uses. */
+    /** Drops the form last loaded or stored here, with its files that nothing else uses. Another tab's stays. */
     discard(slot: string): Promise<void>;
   };
   storageUsed(): Promise<StorageUsed>;

@@ -1,29 +1,15 @@
-import type { Observation } from "@deulpan/domain";
+import type { Observation, ObservationPatch } from "@deulpan/domain";
 import type { Stores } from "../store";
 import type { EditedFields } from "../store/change";
 import type { Context } from "../store/context";
-import { mediaIdsOf, type Pending } from "../store/pending";
-import type { Attachment } from "../types";
-import {
-  answerOf,
-  FILE_VANISHED,
-  isAnswer,
-  isOutdated,
-  MediaError,
-} from "./failure";
+import type { Hiding } from "../store/hiding";
+import type { Pending } from "../store/pending";
+import { answerOf, isAnswer, isOutdated, judge } from "./failure";
 import { createRequestWindow } from "./requestWindow";
+import type { Trip } from "./trip";
+import { createUploads } from "./uploads";
 
 const MOST_REPAIRS = 3;
-
-/** One record on its way. */
-export type Trip = {
-  id: string;
-  signal: AbortSignal;
-  /** The newest change that the current request rests on. */
-  order: number;
-  /** Of the uploads in flight, by media id. */
-  sentBytes: Map<string, number>;
-};
 
 // `species` and `missions` are only for showing a draft.
 function withoutLabels<Fields extends EditedFields>(fields: Fields) {
@@ -33,68 +19,20 @@ function withoutLabels<Fields extends EditedFields>(fields: Fields) {
   return sent;
 }
 
-/** Takes a record's changes to the server: media first, then the document. */
+/** Takes a record's changes to the server: what hides it, then its media, then the document. */
 export function createCourier(context: Context, stores: Stores) {
-  const { api, files } = context;
+  const { api } = context;
   const { outbox, progress, copy } = stores;
   const requests = createRequestWindow();
+  const uploads = createUploads(context, stores, requests);
 
-  function storagePathOf(id: string, mediaId: string): string | undefined {
-    const stored = copy.get(id)?.media.find((item) => item.id === mediaId);
-    return stored?.storagePath ?? progress.uploaded(id)[mediaId];
-  }
-
-  function toUpload(pending: Pending): Attachment[] {
-    const { id, attachments, draft } = pending;
-    // What an edited record lacks is known only once it has been fetched.
-    if (!draft && !copy.get(id)) return [];
-    return mediaIdsOf(pending, copy.get(id))
-      .filter((mediaId) => !storagePathOf(id, mediaId))
-      .flatMap((mediaId) => attachments.get(mediaId) ?? []);
-  }
-
-  function claimsOf(pending: Pending): { storagePath: string }[] {
-    return mediaIdsOf(pending, copy.get(pending.id))
-      .flatMap((mediaId) => storagePathOf(pending.id, mediaId) ?? [])
-      .map((storagePath) => ({ storagePath }));
-  }
-
-  async function upload(trip: Trip, item: Attachment): Promise<void> {
-    const { id, fileName: name, mimeType, bytes } = item;
-    if ((await files.size(name)) === null)
-      throw new MediaError(id, FILE_VANISHED);
-    try {
-      const { storagePath } = await api.media.upload(
-        id,
-        { name, mimeType },
-        {
-          signal: trip.signal,
-          onProgress(sentBytes) {
-            trip.sentBytes.set(id, Math.min(sentBytes, bytes));
-            context.changed();
-          },
-        },
-      );
-      await progress.addUpload(trip.id, id, storagePath);
-    } catch (error) {
-      if (!trip.signal.aborted && !answerOf(error)) requests.narrow();
-      throw new MediaError(id, error);
-    } finally {
-      trip.sentBytes.delete(id);
-    }
-  }
-
-  // A video would hold a place in the window for minutes, so it goes last and outside it.
-  async function uploadAll(trip: Trip, items: Attachment[]): Promise<void> {
-    const outcomes = await Promise.allSettled(
-      items
-        .filter((item) => item.kind !== "video")
-        .map((item) => requests.upload(() => upload(trip, item))),
+  /** Whether others may be seeing what the observer has since deleted or hidden. */
+  function isUrgent({ id, deleted, hiding }: Pending): boolean {
+    if (!hiding) return deleted;
+    const hidden = progress.hidden(id);
+    return (
+      hidden?.order !== hiding.order || (!hidden.onServer && !!copy.get(id))
     );
-    for (const outcome of outcomes)
-      if (outcome.status === "rejected") throw outcome.reason;
-    for (const item of items.filter(({ kind }) => kind === "video"))
-      await upload(trip, item);
   }
 
   async function forgetDeleted(id: string): Promise<void> {
@@ -102,12 +40,10 @@ export function createCourier(context: Context, stores: Stores) {
     await outbox.remove(outbox.get(id)?.changes ?? []);
   }
 
-  function keep(record: Observation): Promise<void> {
-    return copy.apply({ items: [record] });
-  }
-
   async function refetch({ id, signal }: Trip): Promise<void> {
-    await keep(await api.observations.get(id, signal));
+    const outdated = copy.get(id);
+    const record = await api.observations.get(id, signal);
+    await copy.apply({ items: [record], outdated });
   }
 
   // A repeat is answered with what the server already had, so edits stay queued for a PATCH of their own.
@@ -117,49 +53,80 @@ export function createCourier(context: Context, stores: Stores) {
     draft: NonNullable<Pending["draft"]>,
   ): Promise<void> {
     const fields = withoutLabels({ ...draft.content, ...pending.edits });
-    const record = { ...fields, id, media: claimsOf(pending) };
-    if (!copy.get(id))
-      await keep(await api.observations.create(record, signal));
-    await outbox.remove([draft.change]);
+    const media = uploads.claimsOf(pending);
+    const record = await api.observations.create(
+      { ...fields, id, media },
+      signal,
+    );
+    await copy.apply({ items: [record] });
+    if (!draft.repeated) await outbox.remove([draft.change]);
   }
 
-  // `ifUpdatedAt` makes the server refuse this request should it arrive after a later one.
-  async function update(
+  /** False when nothing was sent, since the record's changes are no longer these. */
+  async function patch(
     { id, signal }: Trip,
     pending: Pending,
     stored: Observation,
-  ): Promise<void> {
-    const patch = {
-      ...withoutLabels(pending.edits),
-      ...(pending.mediaEdits.length > 0 && { media: claimsOf(pending) }),
-      ifUpdatedAt: stored.updatedAt,
-    };
+    fields: ObservationPatch,
+  ): Promise<boolean> {
     // Another runtime may have sent these changes, and newer ones after them.
     await outbox.rescan();
-    if (outbox.get(id) !== pending) return;
-    await keep(await api.observations.update(id, patch, signal));
-    await outbox.remove(pending.changes);
+    if (outbox.get(id) !== pending) return false;
+    // `ifUpdatedAt` makes the server refuse this request should it arrive after a later one.
+    const guarded = { ...fields, ifUpdatedAt: stored.updatedAt };
+    const record = await api.observations.update(id, guarded, signal);
+    await copy.apply({ items: [record] });
+    return true;
+  }
+
+  // It is sent whatever the copy says, since an unanswered request may have changed the record, or made it.
+  async function hide(
+    trip: Trip,
+    pending: Pending,
+    { fields, order }: Hiding,
+  ): Promise<void> {
+    const stored = copy.get(trip.id);
+    try {
+      if (!stored) return await refetch(trip);
+      if (!(await patch(trip, pending, stored, fields))) return;
+    } catch (error) {
+      // Either there is nothing to hide, or the whole edit will meet the same refusal and report it.
+      if (judge(error).kind !== "refused" || isAnswer(error, "deleted"))
+        throw error;
+    }
+    await progress.setHidden(trip.id, { order, onServer: !!stored });
   }
 
   async function sendDocument(trip: Trip, pending: Pending): Promise<void> {
-    const { id, draft, deleted } = pending;
+    const { id, draft, edits, mediaEdits } = pending;
     // Whatever changed while this waited its turn is left to the next step.
-    if (outbox.get(id) !== pending || toUpload(pending).length > 0) return;
-    if (deleted) {
-      await api.observations.remove(id, trip.signal);
-      return forgetDeleted(id);
-    }
-    if (draft) return create(trip, pending, draft);
+    if (outbox.get(id) !== pending || uploads.toUpload(pending).length > 0)
+      return;
     const stored = copy.get(id);
-    return stored ? update(trip, pending, stored) : refetch(trip);
+    if (!stored) return draft ? create(trip, pending, draft) : refetch(trip);
+    if (draft && !draft.repeated) return outbox.remove([draft.change]);
+
+    const fields = {
+      ...withoutLabels(edits),
+      ...(mediaEdits.length > 0 && { media: uploads.claimsOf(pending) }),
+    };
+    if (await patch(trip, pending, stored, fields))
+      await outbox.remove(pending.changes);
   }
 
-  function takeStep(trip: Trip, pending: Pending): Promise<void> {
-    if (copy.wasDeleted(trip.id)) return forgetDeleted(trip.id);
-    const items = toUpload(pending);
+  async function takeStep(trip: Trip, pending: Pending): Promise<void> {
+    const { id, signal } = trip;
+    if (copy.wasDeleted(id)) return forgetDeleted(id);
+    if (pending.deleted) {
+      await api.observations.remove(id, signal);
+      return forgetDeleted(id);
+    }
+    if (trip.urgent && pending.hiding)
+      return hide(trip, pending, pending.hiding);
+    const items = uploads.toUpload(pending);
     return items.length > 0
-      ? uploadAll(trip, items)
-      : requests.document(() => sendDocument(trip, pending));
+      ? uploads.uploadAll(trip, items)
+      : requests.document(signal, () => sendDocument(trip, pending));
   }
 
   async function repair(trip: Trip, error: unknown): Promise<void> {
@@ -171,6 +138,7 @@ export function createCourier(context: Context, stores: Stores) {
     let repairs = 0;
     let pending: Pending | undefined;
     while ((pending = outbox.get(trip.id)) && !trip.signal.aborted) {
+      if (isUrgent(pending) !== trip.urgent) return;
       trip.order = pending.latestOrder;
       try {
         await takeStep(trip, pending);
@@ -182,7 +150,7 @@ export function createCourier(context: Context, stores: Stores) {
   }
 
   return {
-    /** Resolves when nothing of the record is left to send, or the trip is called off. */
+    /** Resolves when the trip has nothing left to send, or is called off. */
     async deliver(trip: Trip): Promise<void> {
       try {
         await takeSteps(trip);
@@ -193,11 +161,7 @@ export function createCourier(context: Context, stores: Stores) {
       if (!outbox.get(trip.id)) await progress.clear(trip.id);
     },
 
-    /** The files that the server does not hold yet. */
-    unsentMedia({ id, attachments }: Pending): Attachment[] {
-      return [...attachments.values()].filter(
-        (item) => !storagePathOf(id, item.id),
-      );
-    },
+    isUrgent,
+    unsentMedia: uploads.unsentMedia,
   };
 }

@@ -25,10 +25,22 @@ export function createRequestWindow() {
 
   async function through(
     line: Start[],
+    signal: AbortSignal,
     send: () => Promise<void>,
   ): Promise<void> {
-    await new Promise<void>((start) => {
+    await new Promise<void>((resolve, reject) => {
+      function start(): void {
+        signal.removeEventListener("abort", leave);
+        resolve();
+      }
+      // A trip that is called off must end now, not when its turn comes.
+      function leave(): void {
+        line.splice(line.indexOf(start), 1);
+        reject(new Error("The request was called off"));
+      }
       line.push(start);
+      if (signal.aborted) return leave();
+      signal.addEventListener("abort", leave);
       admit();
     });
     try {
@@ -41,14 +53,17 @@ export function createRequestWindow() {
   }
 
   return {
-    upload: (send: () => Promise<void>) => through(uploads, send),
+    upload: (signal: AbortSignal, send: () => Promise<void>) =>
+      through(uploads, signal, send),
 
     /** Goes ahead of the uploads that wait, since it is small and completes a record. */
-    document(send: () => Promise<void>): Promise<void> {
+    document(signal: AbortSignal, send: () => Promise<void>): Promise<void> {
       width = Math.min(width + WIDENING, FULL_WIDTH);
-      return through(documents, send);
+      return through(documents, signal, send);
     },
 
     narrow: () => void (width = 1),
   };
 }
+
+export type RequestWindow = ReturnType<typeof createRequestWindow>;

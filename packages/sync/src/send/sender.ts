@@ -3,9 +3,10 @@ import type { Stores } from "../store";
 import type { Context } from "../store/context";
 import type { Pending } from "../store/pending";
 import type { Attachment, Delivery } from "../types";
-import { createCourier, type Trip } from "./courier";
+import { createCourier } from "./courier";
 import { judge } from "./failure";
 import type { Gate } from "./gate";
+import type { Trip } from "./trip";
 
 const RECORDS_AT_ONCE = 6;
 // One record may fail on its own account. This many in a row point to the server.
@@ -49,11 +50,15 @@ export function createSender(
 
   function deliveryOf(pending: Pending, hold = gate.hold()): Delivery {
     const { refusal, backoff } = progress.setback(pending) ?? {};
-    if (refusal) return { stage: "refused", refusal };
+    const urgent = courier.isUrgent(pending);
+    // A deletion's refusal is its own. A hiding goes whatever else was refused.
+    if (refusal && (pending.deleted || !urgent))
+      return { stage: "refused", refusal };
     if (hold?.stage === "offline") return hold;
     if (trips.has(pending.id)) return { stage: "sending", ...sizeOf(pending) };
     if (hold?.stage === "needsSignIn") return hold;
     if (
+      !urgent &&
       context.videoOnWifiOnly() &&
       !network.current().wifi &&
       hasVideo(pending)
@@ -86,19 +91,23 @@ export function createSender(
   async function travel(pending: Pending): Promise<void> {
     const { id } = pending;
     const controller = new AbortController();
+    const urgent = courier.isUrgent(pending);
     const trip: Running = {
       id,
       signal: controller.signal,
+      urgent,
       order: pending.latestOrder,
       sentBytes: new Map(),
       callOff: () => controller.abort(),
-      hasVideo: hasVideo(pending),
+      hasVideo: !urgent && hasVideo(pending),
     };
     trips.set(id, trip);
     hurried.delete(id);
     try {
       await courier.deliver(trip);
-      if (!outbox.get(id)) {
+      // The rest of the record need not sit out a back-off that this trip was let through.
+      if (outbox.get(id)) hurried.add(id);
+      else {
         failuresInARow = 0;
         finished.records += 1;
         finished.bytes += bytesOf(pending.attachments.values());
@@ -128,16 +137,32 @@ export function createSender(
       .map(({ pending }) => pending);
   }
 
+  // What hides a record waits for no upload, not even its own, and has a place kept for it.
+  function startUrgent(line: Pending[]): void {
+    for (const trip of trips.values()) {
+      const pending = outbox.get(trip.id);
+      if (pending && !trip.urgent && courier.isUrgent(pending)) trip.callOff();
+    }
+    for (const pending of line)
+      if (trips.size <= RECORDS_AT_ONCE) void travel(pending);
+  }
+
   // One video travels at a time, and only once every photo record has set off.
+  function startOthers(line: Pending[]): void {
+    const room = (): boolean => trips.size < RECORDS_AT_ONCE;
+    for (const pending of line)
+      if (room() && !hasVideo(pending)) void travel(pending);
+    const video = line.find(hasVideo);
+    const laneTaken = [...trips.values()].some((trip) => trip.hasVideo);
+    if (video && room() && !laneTaken) void travel(video);
+  }
+
   function dispatch(): void {
     if (!context.isClosed() && !gate.hold()) {
       const line = inLine();
-      const room = (): boolean => trips.size < RECORDS_AT_ONCE;
-      for (const pending of line)
-        if (room() && !hasVideo(pending)) void travel(pending);
-      const video = line.find(hasVideo);
-      const laneTaken = [...trips.values()].some((trip) => trip.hasVideo);
-      if (video && room() && !laneTaken) void travel(video);
+      const others = line.filter((pending) => !courier.isUrgent(pending));
+      startUrgent(line.filter(courier.isUrgent));
+      startOthers(others);
     }
     if (trips.size === 0) {
       finished = { records: 0, bytes: 0 };

@@ -36,7 +36,12 @@ const contentSchema = observationSchema
   });
 
 const actionSchema = z.discriminatedUnion("kind", [
-  z.object({ kind: z.literal("create"), content: contentSchema }),
+  z.object({
+    kind: z.literal("create"),
+    content: contentSchema,
+    /** Set when the form was saved before, in another tab. This Save is then an edit too. */
+    droppedMediaIds: z.array(z.string()).optional(),
+  }),
   z.object({
     kind: z.literal("edit"),
     content: contentSchema.partial(),

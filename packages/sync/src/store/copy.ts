@@ -22,7 +22,13 @@ const headSchema = z.object({
 });
 
 type Chunk = { writer: string; records: Map<string, Observation> };
-type News = { items?: Observation[]; deletedIds?: string[]; cursor?: string };
+type News = {
+  items?: Observation[];
+  deletedIds?: string[];
+  cursor?: string;
+  /** A version held before the items were asked for. It gives way even to an older one, as after a restored backup. */
+  outdated?: Observation;
+};
 
 /** The server's version of the observer's own records. Whatever is lost of it is fetched again. */
 export async function openCopy(context: Context) {
@@ -79,10 +85,11 @@ export async function openCopy(context: Context) {
     return roomy ?? chunks[chunks.length - 1];
   }
 
-  function put(record: Observation): boolean {
+  function put(record: Observation, outdated?: Observation): boolean {
     const held = get(record.id);
     if (deleted.has(record.id) || dequal(held, record)) return false;
-    if (held && held.updatedAt > record.updatedAt) return false;
+    if (held && held !== outdated && held.updatedAt > record.updatedAt)
+      return false;
     const chunk = chunkOf.get(record.id) ?? chunkWithRoom();
     chunk.records.set(record.id, record);
     chunkOf.set(record.id, chunk);
@@ -130,11 +137,13 @@ export async function openCopy(context: Context) {
     cursor: () => cursor,
     wasDeleted: (id: string) => deleted.has(id),
 
-    apply: ({ items = [], deletedIds = [], cursor: next }: News) =>
+    apply: ({ items = [], deletedIds = [], cursor: next, outdated }: News) =>
       inTurn(async () => {
         const moved = next !== undefined && next !== cursor;
         deletedIds.forEach(drop);
-        const fresh = items.filter(put).map((record) => record.id);
+        const fresh = items
+          .filter((record) => put(record, outdated))
+          .map((record) => record.id);
         cursor = next ?? cursor;
         context.changed([...deletedIds, ...fresh]);
         if (moved || unwritten.size > 0) await write().catch(removeUnwritten);

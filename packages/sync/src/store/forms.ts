@@ -19,19 +19,28 @@ export function createForms(
   // A slow autosave must not land after the Discard that followed it.
   const inTurn = pLimit(1);
 
-  async function read(slot: string) {
-    return decode(formSchema, await storage.get(prefix + slot));
-  }
+  // What this runtime last read or wrote. Anything else in a slot is another tab's work.
+  const held = new Map<string, string | null>();
 
   return {
-    load: (slot) => inTurn(read, slot),
+    load: (slot) =>
+      inTurn(async () => {
+        const text = await storage.get(prefix + slot);
+        held.set(slot, text);
+        return decode(formSchema, text);
+      }),
     store: (slot, form) =>
-      inTurn(context.storeWork, prefix + slot, JSON.stringify(form)),
+      inTurn(async (text: string) => {
+        await context.storeWork(prefix + slot, text);
+        held.set(slot, text);
+      }, JSON.stringify(form)),
     discard: (slot) =>
       inTurn(async () => {
-        const form = await read(slot);
-        await storage.remove(prefix + slot);
-        await attempt(releaseFiles(form?.fileNames ?? []));
+        const text = held.get(slot) ?? null;
+        if (text === (await storage.get(prefix + slot)))
+          await storage.remove(prefix + slot);
+        held.delete(slot);
+        await attempt(releaseFiles(decode(formSchema, text)?.fileNames ?? []));
       }),
   };
 }

@@ -4,7 +4,8 @@ export const CACHE_KEY_PREFIX = "cache/";
 // The format's version is part of the key, so no release reads or overwrites a later one's values.
 const FORMAT = "v1";
 
-type Area = "outbox" | "progress" | "form" | "copy" | "backoff" | "strays";
+type Area =
+  "outbox" | "progress" | "form" | "saves" | "copy" | "backoff" | "strays";
 
 export function keyPrefix(area: Area, accountId: string): string {
   return `${area}/${FORMAT}/${accountId}/`;

@@ -78,10 +78,10 @@ export async function openOutbox(context: Context) {
     flush: () => inTurn(() => undefined),
 
     /** `decide` runs after all earlier writes, and answers null when there is nothing to store. */
-    append: (recordId: string, decide: () => Action | null) =>
+    append: (recordId: string, decide: () => Promise<Action | null>) =>
       inTurn(async () => {
-        const action = decide();
-        if (!action) return;
+        const action = await decide();
+        if (!action) return null;
         const order = Math.max(clock.now(), lastOrder + 1);
         const key = `${keyPrefix("outbox", owner.id)}${recordId}/${order}-${context.writer}`;
         const text = JSON.stringify({ recordId, order, action });
@@ -89,6 +89,7 @@ export async function openOutbox(context: Context) {
         await context.storeWork(key, text);
         admit({ ...readBack, key });
         context.changed([recordId]);
+        return action;
       }),
 
     /** Oldest first, so that what a kill leaves behind is harmless to send again. */

@@ -1,6 +1,7 @@
 import type { Observation } from "@deulpan/domain";
 import type { Attachment, RecordContent } from "../types";
 import { attachmentsOf, type Change, type EditedFields } from "./change";
+import { hidingOf, type Hiding } from "./hiding";
 
 /** All that the server has yet to acknowledge about one record. */
 export type Pending = {
@@ -9,10 +10,11 @@ export type Pending = {
   changes: Change[];
   latestOrder: number;
   deleted: boolean;
-  /** The first Save. */
-  draft: { change: Change; content: RecordContent } | null;
+  /** The first Save. A repeated one must also replace what another tab has sent. */
+  draft: { change: Change; content: RecordContent; repeated: boolean } | null;
   /** The last value of each field that was set after it. */
   edits: EditedFields;
+  hiding: Hiding | null;
   mediaEdits: { ids: string[]; droppedIds: string[] }[];
   /** The files that the record still holds, by media id. */
   attachments: Map<string, Attachment>;
@@ -27,6 +29,7 @@ export function foldChanges(id: string, unordered: Change[]): Pending {
     deleted: false,
     draft: null,
     edits: {},
+    hiding: null,
     mediaEdits: [],
     attachments: new Map(),
   };
@@ -42,11 +45,12 @@ export function foldChanges(id: string, unordered: Change[]): Pending {
       dropped.delete(item.id);
     }
     if (action.kind === "create" && change === changes[0]) {
-      pending.draft = { change, content: action.content };
-      continue;
+      const repeated = action.droppedMediaIds !== undefined;
+      pending.draft = { change, content: action.content, repeated };
+      if (!repeated) continue;
     }
     const { media, ...fields } = action.content;
-    const droppedIds = action.kind === "edit" ? action.droppedMediaIds : [];
+    const droppedIds = action.droppedMediaIds ?? [];
     Object.assign(pending.edits, fields);
     if (!media) continue;
     const ids = idsOf(media).filter((mediaId) => !dropped.has(mediaId));
@@ -56,7 +60,7 @@ export function foldChanges(id: string, unordered: Change[]): Pending {
       dropped.add(mediaId);
     }
   }
-  return pending;
+  return { ...pending, hiding: hidingOf(changes, pending.edits) };
 }
 
 export function idsOf(items: readonly { id: string }[]): string[] {
@@ -79,8 +83,10 @@ export function mediaIdsOf(
     ],
     stored ? storedIds : idsOf(pending.draft?.content.media ?? []),
   );
+  const { draft } = pending;
+  const arrived = stored && !draft?.repeated ? draft?.change : undefined;
   const unsentIds = pending.changes
-    .filter((change) => !stored || change !== pending.draft?.change)
+    .filter((change) => change !== arrived)
     .flatMap((change) => idsOf(attachmentsOf(change.action)));
   const available = edited.filter(
     (id) => storedIds.includes(id) || unsentIds.includes(id),

@@ -24,6 +24,8 @@ const noteSchema = z.object({
   /** Storage paths, by media id. */
   uploaded: z.record(z.string(), z.string()),
   setback: setbackSchema.nullable(),
+  /** The last hiding that was sent ahead, and whether the server had the record then. */
+  hidden: z.object({ order: z.number(), onServer: z.boolean() }).optional(),
 });
 type Note = z.infer<typeof noteSchema>;
 
@@ -77,6 +79,10 @@ export async function openProgress(context: Context, recordIds: string[]) {
 
     setSetback: (id: string, setback: Setback | null) =>
       update(id, { setback }),
+
+    hidden: (id: string) => noteOf(id).hidden,
+
+    setHidden: (id: string, hidden: Note["hidden"]) => update(id, { hidden }),
 
     async clear(id: string): Promise<void> {
       if (notes.delete(id)) await attempt(storage.remove(prefix + id));

@@ -12,7 +12,6 @@ const SYNCED_ORIGINALS_BYTES = 200 * 1024 * 1024;
 // A file is on disk a moment before any form names it, so a stray gets a day to be claimed.
 const STRAY_GRACE_MS = 24 * 60 * 60_000;
 const THUMBNAIL_PREFIX = "thumb-";
-const SPECIES_PACK_PREFIX = "species";
 
 /** When each file that nothing uses was first seen. */
 const straysSchema = z.record(z.string(), z.number());
@@ -81,9 +80,7 @@ export async function openShelf(context: Context, outbox: Outbox, copy: Copy) {
   /** Another runtime, or the system, may have added or removed files. */
   async function relist(): Promise<string[]> {
     const before = new Set([...originals.values(), ...thumbnails.values()]);
-    const names = (await files.list()).filter(
-      (name) => !name.startsWith(SPECIES_PACK_PREFIX),
-    );
+    const names = await files.list();
     const added = names.filter((name) => !before.delete(name));
     for (const name of before) indexOf(name).delete(mediaIdOf(name));
     added.forEach(note);
