@@ -7,7 +7,6 @@ import typescript from "typescript-eslint";
 const deviceModules = [
   "expo-*",
   "!expo-image",
-
   "@react-native-async-storage/*",
   "@react-native-community/*",
   "react-native-maps",

@@ -81,7 +81,7 @@ function matchesLockfile() {
   );
 }
 
-export async function install() {
+async function install() {
   const wanted = readJson("package.json").engines.node.replace(">=", "");
   const { node } = process.versions;
   if (node.localeCompare(wanted, "en", { numeric: true }) < 0) {

@@ -18,7 +18,10 @@ export const errorCatalogue = {
   deleted: [410, "This was deleted"],
   body_too_large: [413, "The request is too large"],
   file_too_large: [413, "The file is too large"],
-  photo_too_large: [413, "The photo has more than 120 megapixels"],
+  photo_too_large: [
+    413,
+    `The photo has more than ${limits.photoPixels / 1e6} megapixels`,
+  ],
   unsupported_media: [415, "This kind of file is not supported"],
   invalid: [422, "Some fields are not valid"],
   file_empty: [422, "The file is empty"],

@@ -2,6 +2,6 @@ export * from "./author";
 export * from "./authRoutes";
 export * from "./linkRoutes";
 export * from "./profileRoutes";
-export { findSessionUserId, recogniseSessions } from "./sessions";
+export { recogniseSessions } from "./sessions";
 export * from "./sweep";
 export { createUser, deleteUser, toPerson } from "./users";

@@ -22,7 +22,7 @@ export async function startSession(db: Db, user: UserRow): Promise<Session> {
   return { token, user: toAccount(user) };
 }
 
-export async function findSessionUserId(
+async function findSessionUserId(
   db: Db,
   token: string,
 ): Promise<string | null> {

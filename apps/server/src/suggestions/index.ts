@@ -1,2 +1,2 @@
-export { agree, suggest } from "./naming";
+export { suggest } from "./naming";
 export * from "./routes";
