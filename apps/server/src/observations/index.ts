@@ -2,7 +2,7 @@ export { missionRecordCounts, speciesRecordsByMonth } from "./browse/counts";
 export { browseRoutes } from "./browse/routes";
 export {
   createRecord,
-  deleteRecordsOf,
+  deleteSomeRecordsOf,
   hideProtectedInMission,
   missionRulesOf,
   refreshProtection,

@@ -1,6 +1,7 @@
 import { makeClip } from "../../../test/clips";
 import { createClient, PASSWORD, useServer } from "../../../test/harness";
 import { storedFiles } from "../../../test/storedFiles";
+import { addRecords } from "../../observations/test/setup";
 
 const server = useServer();
 
@@ -144,4 +145,17 @@ test("deleting an account removes what is its own, and unnames the rest", async 
   );
   const again = { email: ann.email, password: PASSWORD, displayName: "Ann" };
   expect((await server.guest.post("/auth/signup", again)).status).toBe(201);
+});
+
+test("an account with more records than one step takes is deleted whole", async () => {
+  const total = async () =>
+    (await server.guest.get("/observations/summary")).body.total;
+  const before = await total();
+  const ann = await server.signUp();
+  await addRecords(server, ann.id, Array(250).fill({}));
+  expect(await total()).toBe(before + 250);
+
+  expect((await ann.delete("/me")).status).toBe(204);
+  expect(await total()).toBe(before);
+  expect((await server.guest.get(`/users/${ann.id}`)).status).toBe(404);
 });

@@ -1,4 +1,4 @@
-import { inBatches, type Trx } from "../../db";
+import type { Trx } from "../../db";
 import { Refusal } from "../../http";
 import { releaseMedia } from "../../media";
 import {
@@ -11,6 +11,8 @@ import {
   markDeleted,
   type StoredRecord,
 } from "../store";
+
+const RECORDS_AT_ONCE = 100;
 
 /** `fileKeys` are the files to remove after the commit. */
 export type Deletion = { records: StoredRecord[]; fileKeys: string[] };
@@ -31,8 +33,8 @@ export async function deleteRecord(
   return erase(trx, record ? [record] : []);
 }
 
-/** The first step of deleting an account. */
-export async function deleteRecordsOf(
+/** For an account that is being deleted: the next few, or none once all are gone. */
+export async function deleteSomeRecordsOf(
   trx: Trx,
   ownerId: string,
 ): Promise<Deletion> {
@@ -41,19 +43,16 @@ export async function deleteRecordsOf(
     .selectFrom("observations")
     .selectAll()
     .where("ownerId", "=", ownerId)
+    .limit(RECORDS_AT_ONCE)
     .execute();
-  return erase(trx, rows.map(fromRow));
+  const records = rows.map(fromRow);
+  for (const record of records) await markDeleted(trx, record, record);
+  return erase(trx, records);
 }
 
 async function erase(trx: Trx, records: StoredRecord[]): Promise<Deletion> {
-  const fileKeys = [];
-  for (const batch of inBatches(records))
-    fileKeys.push(
-      ...(await releaseMedia(
-        trx,
-        batch.map((record) => record.id),
-      )),
-    );
+  const ids = records.map((record) => record.id);
+  const fileKeys = await releaseMedia(trx, ids);
   await eraseRecords(trx, records);
   return { records, fileKeys };
 }
