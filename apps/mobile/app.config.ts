@@ -12,7 +12,7 @@ const en = {
   NSCameraUsageDescription:
     "Take photos and videos of what you find, for your records.",
   NSMicrophoneUsageDescription:
-    "Record calls and other sounds, for your records.",
+    "Record birdsong and other sounds, for your records.",
   NSPhotoLibraryUsageDescription:
     "Add photos and videos that you choose to your records.",
   NSLocationWhenInUseUsageDescription:
@@ -72,7 +72,6 @@ const config: ExpoConfig = {
   plugins: [
     "expo-av",
     "expo-background-task",
-    "expo-font",
     "expo-image-picker",
     ["expo-localization", { supportedLocales: ["ko", "en"] }],
     [

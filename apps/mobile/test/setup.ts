@@ -25,5 +25,16 @@ jest.mock("react-native/Libraries/Utilities/warnOnce", () => ({
   default: () => {},
 }));
 
+// Hermes has none of these.
+delete Array.prototype.toSorted;
+for (const name of [
+  "PluralRules",
+  "RelativeTimeFormat",
+  "ListFormat",
+  "DisplayNames",
+  "Segmenter",
+])
+  delete Intl[name];
+
 installFetch();
 beforeEach(resetPhone);

@@ -6,3 +6,5 @@ const FILL = { flex: 1 };
 export function KeyboardSafeView({ children }: PropsWithChildren) {
   return <View style={FILL}>{children}</View>;
 }
+
+export const AboveKeyboard = KeyboardSafeView;

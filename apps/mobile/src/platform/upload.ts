@@ -2,6 +2,8 @@ import type { FileRequest, RawAnswer } from "@deulpan/api-client";
 import * as FileSystem from "expo-file-system/legacy";
 import { files } from "./files";
 
+type Answer = FileSystem.FileSystemUploadResult | null | undefined;
+
 export async function sendFile({
   url,
   headers,
@@ -26,11 +28,17 @@ export async function sendFile({
     },
     ({ totalBytesSent }) => onProgress(totalBytesSent),
   );
-  const cancel = (): void => void task.cancelAsync();
-  signal.addEventListener("abort", cancel);
+  let cancel = (): void => {};
   try {
-    // A cancelled task resolves empty on Android and rejects on iOS.
-    const answer = await task.uploadAsync();
+    const answer = await new Promise<Answer>((resolve, reject) => {
+      // Android never settles a task whose answer breaks off, even once it is cancelled.
+      cancel = () => {
+        resolve(null);
+        void task.cancelAsync();
+      };
+      signal.addEventListener("abort", cancel);
+      task.uploadAsync().then(resolve, reject);
+    });
     if (!answer) throw new Error("The upload was cancelled");
     return {
       status: answer.status,
@@ -44,5 +52,10 @@ export async function sendFile({
     };
   } finally {
     signal.removeEventListener("abort", cancel);
+    // iOS sends a copy of the file from here, and leaves it behind.
+    await FileSystem.deleteAsync(
+      `${FileSystem.cacheDirectory}uploads/${file.name}`,
+      { idempotent: true },
+    ).catch(() => {});
   }
 }

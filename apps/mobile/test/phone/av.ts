@@ -1,5 +1,5 @@
 import { useEffect, useImperativeHandle, useState } from "react";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 import { cacheDirectory, disk } from "./fileSystem";
 
 export const ResizeMode = { CONTAIN: "contain" };
@@ -78,11 +78,20 @@ export const microphone = {
   advance(seconds: number) {
     microphone.seconds = seconds;
     microphone.onStatus?.({
+      canRecord: true,
       isRecording: true,
       durationMillis: seconds * 1000,
-      metering: -30,
+      // A thirtieth of full scale: Android takes the natural logarithm of it.
+      metering: Platform.OS === "ios" ? -30 : -69,
     });
   },
+  /** As iOS does for a call. */
+  pause: () =>
+    microphone.onStatus?.({
+      canRecord: true,
+      isRecording: false,
+      durationMillis: 0,
+    }),
   reset: () =>
     void Object.assign(microphone, {
       granted: true,
@@ -98,11 +107,15 @@ async function createRecording(
 ) {
   if (Platform.OS === "ios" && !microphone.recordingAllowedIOS)
     throw new Error("Recording not allowed on iOS.");
+  if (Platform.OS === "ios" && AppState.currentState !== "active")
+    throw new Error("This experience is currently in the background.");
   if (microphone.onStatus)
     throw new Error(
       "Only one Recording object can be prepared at a given time.",
     );
   microphone.onStatus = onStatus;
+  // Prepared, and not yet started.
+  onStatus({ canRecord: true, isRecording: false, durationMillis: 0 });
   const uri = `${cacheDirectory}Audio/recording.m4a`;
   const recording = {
     getURI: () => uri,
@@ -110,8 +123,9 @@ async function createRecording(
       microphone.onStatus = null;
       disk.write(uri, microphone.bytes);
       onStatus({
+        canRecord: false,
         isRecording: false,
-        durationMillis: Platform.OS === "ios" ? microphone.seconds * 1000 : 0,
+        durationMillis: Platform.OS === "ios" ? 0 : microphone.seconds * 1000,
       });
     },
   };

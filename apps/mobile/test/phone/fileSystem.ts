@@ -116,6 +116,8 @@ export function createUploadTask(
         disk.read(uri),
         Buffer.from("\r\n--edge--\r\n"),
       ]);
+      if (Platform.OS === "ios")
+        disk.write(`${cacheDirectory}uploads/${uri.split("/").pop()}`, body);
       try {
         const response = await fetch(url, {
           method: "POST",
@@ -136,12 +138,15 @@ export function createUploadTask(
         ]);
         return {
           status: response.status,
-          body: await response.text(),
+          body: await response.text().catch((error) => {
+            // Android loses an error in the answer's body, and never settles.
+            if (Platform.OS === "android") return new Promise(() => {});
+            throw error;
+          }),
           headers: Object.fromEntries(capitalised),
         };
       } catch (error) {
-        if (cancellation.signal.aborted && Platform.OS === "android")
-          return null;
+        if (cancellation.signal.aborted) return null;
         throw error;
       }
     },

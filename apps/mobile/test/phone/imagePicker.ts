@@ -4,6 +4,7 @@ import { cacheDirectory, disk } from "./fileSystem";
 import { library } from "./mediaLibrary";
 
 export const UIImagePickerPreferredAssetRepresentationMode = {
+  Compatible: "compatible",
   Current: "current",
 };
 export const VideoExportPreset = { H264_1920x1080: 7 };
@@ -15,6 +16,8 @@ export type Shot = {
   width?: number;
   height?: number;
   durationMs?: number;
+  /** What iOS makes of a HEIC photo when it is asked for a compatible one. */
+  asJpeg?: Shot;
   /** For a photo with a place: what Android's picker hands over, and what its library knows. */
   redacted?: {
     bytes: Uint8Array;
@@ -89,12 +92,24 @@ export async function requestCameraPermissionsAsync() {
   return { granted: picker.cameraGranted };
 }
 
-export async function launchCameraAsync() {
-  return answer(picker.next.splice(0), "camera");
+export async function launchCameraAsync({ videoMaxDuration }) {
+  // Android's module declares the option, but never reads it.
+  const mostMs = Platform.OS === "ios" ? videoMaxDuration * 1000 : Infinity;
+  const shots = picker.next.splice(0).map((shot) => ({
+    ...shot,
+    durationMs: shot.durationMs && Math.min(shot.durationMs, mostMs),
+  }));
+  return answer(shots, "camera");
 }
 
-export async function launchImageLibraryAsync() {
-  return answer(picker.next.splice(0), "gallery");
+export async function launchImageLibraryAsync({
+  preferredAssetRepresentationMode: mode,
+}) {
+  const converts = Platform.OS === "ios" && mode === "compatible";
+  const shots = picker.next
+    .splice(0)
+    .map((shot) => (converts && shot.asJpeg) || shot);
+  return answer(shots, "gallery");
 }
 
 export async function getPendingResultAsync() {

@@ -1,4 +1,5 @@
 // A stand-in phone. Its answers follow each library's native source, for the platform under test.
+import { foreground } from "./appState";
 import { keyValues } from "./asyncStorage";
 import { microphone, speaker } from "./av";
 import { disk } from "./fileSystem";
@@ -11,6 +12,7 @@ import { keychain } from "./secureStore";
 export { scheduler } from "./backgroundTasks";
 export {
   disk,
+  foreground,
   gps,
   keychain,
   keyValues,
@@ -24,6 +26,7 @@ export {
 export function resetPhone() {
   for (const part of [
     disk,
+    foreground,
     gps,
     keychain,
     keyValues,

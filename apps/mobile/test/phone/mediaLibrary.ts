@@ -1,3 +1,5 @@
+import { disk } from "./fileSystem";
+
 type Original = {
   id: string;
   filename: string;
@@ -9,8 +11,17 @@ export const library = {
   granted: true,
   prompts: 0,
   originals: [] as Original[],
+  saved: [] as Uint8Array[],
+  /** Before Android 13, saving needs a permission. */
+  guardsSaving: false,
   reset: () =>
-    void Object.assign(library, { granted: true, prompts: 0, originals: [] }),
+    void Object.assign(library, {
+      granted: true,
+      prompts: 0,
+      originals: [],
+      saved: [],
+      guardsSaving: false,
+    }),
 };
 
 export async function requestPermissionsAsync() {
@@ -28,4 +39,10 @@ export async function getAssetsAsync({ createdAfter, createdBefore }) {
 
 export async function getAssetInfoAsync(id: string) {
   return library.originals.find((original) => original.id === id);
+}
+
+export async function saveToLibraryAsync(uri: string) {
+  if (library.guardsSaving && !(library.granted && library.prompts > 0))
+    throw new Error("Missing MEDIA_LIBRARY write permission.");
+  library.saved.push(disk.read(uri));
 }

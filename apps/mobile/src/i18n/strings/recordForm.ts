@@ -16,6 +16,8 @@ const en = {
       "The camera is not allowed. Allow it in your device's settings, or use the gallery.",
     microphone_denied:
       "The microphone is not allowed. Allow it in your device's settings.",
+    video_set_aside:
+      "The video is too long, so it was saved to your gallery. Trim it there, then add it.",
     capture_failed:
       "The file could not be read from this device. Try again, or choose another.",
   },
@@ -82,6 +84,8 @@ const ko: typeof en = {
     camera_denied:
       "카메라 권한이 없습니다. 기기 설정에서 허용하거나 갤러리에서 고르세요.",
     microphone_denied: "마이크 권한이 없습니다. 기기 설정에서 허용하세요.",
+    video_set_aside:
+      "영상이 너무 길어 갤러리에 저장했습니다. 갤러리에서 자른 뒤 추가하세요.",
     capture_failed:
       "기기에서 파일을 가져오지 못했습니다. 다시 시도하거나 다른 파일을 고르세요.",
   },

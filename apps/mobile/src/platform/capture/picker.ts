@@ -1,49 +1,22 @@
-import { embeddedSpot, limits, type Spot, type Taken } from "@deulpan/domain";
+import { brokenMediaLimit, limits, type Taken } from "@deulpan/domain";
 import * as ImagePicker from "expo-image-picker";
-import * as MediaLibrary from "expo-media-library";
 import { Platform } from "react-native";
 import { CaptureError } from "./captureError";
+import { saveToLibrary, spotFinder } from "./library";
+import { dropScratch, openScratch } from "./scratch";
 import type { MediaPicker, PickedFile } from "./types";
 
-// A camera's clock may be in any time zone.
-const ZONE_SPREAD_MS = 15 * 3_600_000;
-const MOST_PHOTOS_IN_SPREAD = 3000;
-
 const OPTIONS: ImagePicker.ImagePickerOptions = {
-  // With these two, the picker copies the original bytes, EXIF and all.
+  // Any lower, and the picker encodes a photo anew, without its EXIF.
   quality: 1,
+  // iOS turns HEIC into JPEG, tags and all. The resizer cannot take a 10-bit HEIC.
   preferredAssetRepresentationMode:
-    ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Current,
+    ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
   // iOS: HEVC does not play everywhere, and an upload is built in memory.
   videoExportPreset: ImagePicker.VideoExportPreset.H264_1920x1080,
+  // Only iOS reads this: Android's camera records for as long as the observer likes.
   videoMaxDuration: limits.clipSeconds.video,
 };
-
-/** Android's picker blanks a photo's place. The library still has it, if the observer allows. */
-async function spotInLibrary(
-  { assetId, fileName }: ImagePicker.ImagePickerAsset,
-  taken: Taken,
-): Promise<Spot | null> {
-  const { granted } = await MediaLibrary.requestPermissionsAsync(false, [
-    "photo",
-  ]);
-  if (!granted) return null;
-  const around =
-    "clock" in taken ? Date.parse(`${taken.clock}Z`) : taken.epochMs;
-  const { assets } = await MediaLibrary.getAssetsAsync({
-    createdAfter: around - ZONE_SPREAD_MS,
-    createdBefore: around + ZONE_SPREAD_MS,
-    first: MOST_PHOTOS_IN_SPREAD,
-  });
-  // The system picker gives no id, and may name its copy after the id.
-  const original = assets.find(
-    ({ id, filename }) =>
-      id === assetId || filename === fileName || fileName?.startsWith(`${id}.`),
-  );
-  if (!original) return null;
-  const { location } = await MediaLibrary.getAssetInfoAsync(original.id);
-  return embeddedSpot(location?.latitude, location?.longitude);
-}
 
 function toPicked(asset: ImagePicker.ImagePickerAsset): PickedFile {
   const kind = asset.type === "image" ? "photo" : asset.type;
@@ -59,6 +32,18 @@ function toPicked(asset: ImagePicker.ImagePickerAsset): PickedFile {
   };
 }
 
+/** A camera's video exists nowhere else, so one that is too long goes to the gallery, to be trimmed there. */
+async function setAsideIfTooLong(video: PickedFile): Promise<void> {
+  const { bytes } = await openScratch(video.uri);
+  const broken = brokenMediaLimit({ ...video, kind: "video", bytes });
+  if (broken !== "video_too_long") return;
+  await saveToLibrary(video.uri).catch((cause: unknown) => {
+    throw new CaptureError(broken, { cause });
+  });
+  dropScratch(video.uri);
+  throw new CaptureError("video_set_aside");
+}
+
 export const mediaPicker: MediaPicker = {
   async camera(kind) {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
@@ -67,11 +52,11 @@ export const mediaPicker: MediaPicker = {
       ...OPTIONS,
       mediaTypes: kind === "photo" ? "images" : "videos",
     });
-    return (assets ?? []).map((asset) => ({
-      ...toPicked(asset),
-      name: null,
-      madeAt: Date.now(),
-    }));
+    if (!assets) return [];
+    const shot = { ...toPicked(assets[0]), name: null, madeAt: Date.now() };
+    if (Platform.OS === "android" && kind === "video")
+      await setAsideIfTooLong(shot);
+    return [shot];
   },
 
   async gallery({ limit, clips }) {
@@ -82,10 +67,11 @@ export const mediaPicker: MediaPicker = {
       orderedSelection: true,
       selectionLimit: limit,
     });
+    const findSpot = spotFinder();
     return (assets ?? []).map((asset) => ({
       ...toPicked(asset),
       ...(Platform.OS === "android" && {
-        recoverSpot: (taken: Taken) => spotInLibrary(asset, taken),
+        recoverSpot: (taken: Taken) => findSpot(asset, taken),
       }),
     }));
   },

@@ -18,7 +18,7 @@ export type PickedFile = {
 
 /** Each resolves to no files when the observer cancels. */
 export type MediaPicker = {
-  /** Rejects with a `CaptureError` without permission. */
+  /** Rejects with a `CaptureError` without permission, or for a video that ran too long. */
   camera(kind: "photo" | "video"): Promise<PickedFile[]>;
   gallery(wanted: { limit: number; clips: boolean }): Promise<PickedFile[]>;
   /** What the camera returned after Android had killed the app behind it. */
@@ -32,6 +32,7 @@ export type CaptureProblem =
   | ErrorCode
   | "camera_denied"
   | "microphone_denied"
+  | "video_set_aside"
   | "capture_failed"
   | "storage_failed";
 

@@ -58,6 +58,16 @@ export function GoogleMap({
   // The clustering library rebuilds its index whenever it is given other children.
   const children = useMemo(
     () => [
+      // First, because the library remembers each by its place among the children.
+      records &&
+        heaviestFirst(records.points).map((point: MapPoint) => (
+          <RecordMarker
+            key={keyOf(point)}
+            coordinate={toLatLng(point)}
+            marker={gather([point])}
+            records={records}
+          />
+        )),
       // A weak signal counts as online, and may bring no tiles at all.
       !tilesLoaded &&
         provinceOutlines()
@@ -79,15 +89,6 @@ export function GoogleMap({
           strokeWidth={2}
         />
       )),
-      records &&
-        heaviestFirst(records.points).map((point: MapPoint) => (
-          <RecordMarker
-            key={keyOf(point)}
-            coordinate={toLatLng(point)}
-            marker={gather([point])}
-            records={records}
-          />
-        )),
       marks?.map(({ id, point, label, icon }) => (
         <GoogleMarker
           key={id}

@@ -1,16 +1,48 @@
 import { Audio } from "expo-av";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 import { CaptureError, type PickedFile } from "../capture";
 
 const TICK_MS = 100;
 const SILENCE_DB = -60;
 const AWAKE_TAG = "recording";
 
-/** `loudness` runs from 0 to 1, and is null where the device does not measure it. */
-export type RecordingProgress = { seconds: number; loudness: number | null };
+export type RecordingProgress = {
+  seconds: number;
+  /** From 0 to 1, or null where the device does not measure it. */
+  loudness: number | null;
+  /** A call came or the app left the screen: stop now, and what was recorded is kept. */
+  interrupted: boolean;
+};
 
 export type Recording = { stop(): Promise<PickedFile> };
+
+function loudnessOf(metering: number | undefined): number | null {
+  if (metering === undefined) return null;
+  // Android takes the natural logarithm where decibels take the common one.
+  const decibels = Platform.OS === "android" ? metering / Math.LN10 : metering;
+  return Math.max(0, 1 - decibels / SILENCE_DB);
+}
+
+/** iOS answers a permission prompt before the app is active again, and until then it refuses to record. */
+async function untilActive(): Promise<void> {
+  if (AppState.currentState !== "inactive") return;
+  await new Promise<void>((resolve) => {
+    const change = AppState.addEventListener("change", (state) => {
+      if (state !== "active") return;
+      change.remove();
+      resolve();
+    });
+  });
+}
+
+/** While recording is allowed, iOS plays through the earpiece. */
+function allowRecording(allowsRecordingIOS: boolean): Promise<void> {
+  return Audio.setAudioModeAsync({
+    allowsRecordingIOS,
+    playsInSilentModeIOS: true,
+  });
+}
 
 /** Rejects with a `CaptureError` without permission. */
 export async function startRecording(
@@ -18,38 +50,41 @@ export async function startRecording(
 ): Promise<Recording> {
   const { granted } = await Audio.requestPermissionsAsync();
   if (!granted) throw new CaptureError("microphone_denied");
-  await Audio.setAudioModeAsync({
-    allowsRecordingIOS: true,
-    playsInSilentModeIOS: true,
-  });
+  await untilActive();
+  await allowRecording(true);
 
   const madeAt = Date.now();
   let seconds = 0;
+  const interrupt = (): void =>
+    onProgress({ seconds, loudness: null, interrupted: true });
   const { recording } = await Audio.Recording.createAsync(
     Audio.RecordingOptionsPresets.HIGH_QUALITY,
-    ({ durationMillis, metering, isRecording }) => {
-      // Android reports a length of 0 once the recorder has stopped.
+    ({ durationMillis, metering, isRecording, canRecord }) => {
+      // iOS reports a length of 0 once the recorder has paused or stopped.
       seconds = Math.max(seconds, durationMillis / 1000);
-      if (!isRecording) return;
-      const loudness =
-        metering === undefined ? null : Math.max(0, 1 - metering / SILENCE_DB);
-      onProgress({ seconds, loudness });
+      const loudness = loudnessOf(metering);
+      if (isRecording) onProgress({ seconds, loudness, interrupted: false });
+      // iOS pauses for a call, and never resumes.
+      else if (canRecord && seconds > 0) interrupt();
     },
     TICK_MS,
-  );
+  ).catch(async (error: unknown) => {
+    await allowRecording(false);
+    throw error;
+  });
 
+  // Behind another app, Android records on while the timer that watches the limit sleeps.
+  const leaving = AppState.addEventListener("change", (state) => {
+    if (state === "background") interrupt();
+  });
   // A screen that locks would interrupt the recording.
   activateKeepAwakeAsync(AWAKE_TAG).catch(() => {});
 
   return {
     async stop() {
+      leaving.remove();
       deactivateKeepAwake(AWAKE_TAG).catch(() => {});
-      try {
-        await recording.stopAndUnloadAsync();
-      } finally {
-        // While recording is allowed, iOS plays through the earpiece.
-        await Audio.setAudioModeAsync({ allowsRecordingIOS: false });
-      }
+      await recording.stopAndUnloadAsync().finally(() => allowRecording(false));
       const uri = recording.getURI();
       if (!uri) throw new CaptureError("capture_failed");
       return {

@@ -1,7 +1,14 @@
 import { act, renderHook, waitFor } from "@testing-library/react-native";
 import { getLocales } from "expo-localization";
-import { AppState, Platform, Share } from "react-native";
-import { disk, gps, keychain, radio, scheduler } from "../../../test/phone";
+import { Platform, Share } from "react-native";
+import {
+  disk,
+  foreground,
+  gps,
+  keychain,
+  radio,
+  scheduler,
+} from "../../../test/phone";
 import { cacheDirectory } from "../../../test/phone/fileSystem";
 import {
   defineBackgroundSync,
@@ -99,9 +106,7 @@ describe("the network", () => {
 
   test("is read afresh on return to the foreground", () => {
     radio.link = "none";
-    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener("active"),
-    );
+    foreground.change("active");
     expect(network.current().online).toBe(false);
   });
 });

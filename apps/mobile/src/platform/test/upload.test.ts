@@ -38,7 +38,7 @@ test("a refusal is an answer, with its headers in lower case", async () => {
   expect(onProgress).toHaveBeenCalledWith(expect.any(Number));
 });
 
-test("a cancelled upload rejects, however the platform reports it", async () => {
+test("a cancelled upload rejects", async () => {
   const cancellation = new AbortController();
   jest
     .spyOn(globalThis, "fetch")
@@ -55,4 +55,22 @@ test("no network and no file both reject", async () => {
   await expect(send()).rejects.toThrow("Network request failed");
   await files.remove("m1.jpg");
   await expect(send()).rejects.toThrow("m1.jpg is missing");
+});
+
+test("an answer that breaks off ends once the upload is given up", async () => {
+  const cancellation = new AbortController();
+  const broken = new Response();
+  broken.text = async () => {
+    setTimeout(() => cancellation.abort());
+    throw new Error("Connection reset");
+  };
+  jest.spyOn(globalThis, "fetch").mockResolvedValue(broken);
+  await expect(send({ signal: cancellation.signal })).rejects.toBeDefined();
+});
+
+test("no copy of a sent file stays in the cache", async () => {
+  disk.purgeCache();
+  jest.spyOn(globalThis, "fetch").mockResolvedValue(new Response("{}"));
+  await send();
+  expect(disk.cached()).toEqual([]);
 });

@@ -82,6 +82,26 @@ describe("a photo", () => {
     expect(clue.spot).toEqual(android ? null : { ...JEJU, accuracyM: null });
   });
 
+  test("prompts once for a whole choice of photos", async () => {
+    library.granted = false;
+    const shot = await photoShot({ taken: "2026:05:01 06:30:00", place: JEJU });
+    picker.next = [shot, shot, shot];
+    for (const picked of await mediaPicker.gallery({ limit: 3, clips: true }))
+      await attachFile(picked);
+    expect(library.prompts).toBe(android ? 1 : 0);
+  });
+
+  if (!android)
+    test("in HEIC that the resizer cannot take arrives as JPEG, with its place", async () => {
+      const { clue } = await attachFromGallery({
+        name: "IMG_0001.heic",
+        mimeType: "image/heic",
+        bytes: Buffer.from("ten bits a channel"),
+        asJpeg: await photoShot({ taken: "2026:05:01 06:30:00", place: JEJU }),
+      });
+      expect(clue.spot).toMatchObject(JEJU);
+    });
+
   test("never takes the place of another photo with its name", async () => {
     const location = { latitude: JEJU.lat, longitude: JEJU.lng };
     library.originals.push({
@@ -196,6 +216,36 @@ describe("a video", () => {
       taken: { epochMs: Date.parse("2026-05-01") },
     });
   });
+});
+
+describe("filming past the limit", () => {
+  function film() {
+    picker.next = [videoShot({ durationMs: 95_000 })];
+    return mediaPicker.camera("video");
+  }
+
+  if (android) {
+    test.each([false, true])(
+      "leaves the video in the gallery (saving needs a permission: %s)",
+      async (guardsSaving) => {
+        library.guardsSaving = guardsSaving;
+        await expect(film()).rejects.toMatchObject({
+          problem: "video_set_aside",
+        });
+        expect(library.saved).toHaveLength(1);
+        expect(library.prompts).toBe(Number(guardsSaving));
+      },
+    );
+
+    test("is only called too long when the gallery is refused", async () => {
+      Object.assign(library, { guardsSaving: true, granted: false });
+      await expect(film()).rejects.toMatchObject({ problem: "video_too_long" });
+    });
+  } else {
+    test("is stopped by the camera", async () => {
+      expect(await film()).toMatchObject([{ durationS: 60 }]);
+    });
+  }
 });
 
 describe("a bad file is refused by its cause, and nothing is stored", () => {
