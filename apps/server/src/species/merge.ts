@@ -34,11 +34,16 @@ function unusedId(slug: string, taken: ReadonlyMap<string, unknown>): string {
 }
 
 function toStored(id: string, entry: Entry, source: Source): StoredSpecies {
-  const { designations, ...species } = entry;
+  // Field by field: objects made by rest and spread slow every later step of a large import.
   return {
-    ...species,
     id,
-    nationalStatus: nationalStatusOf(entry.protectionGrade, designations),
+    scientificName: entry.scientificName,
+    koreanName: entry.koreanName,
+    taxonGroup: entry.taxonGroup,
+    hierarchy: entry.hierarchy,
+    externalTsn: entry.externalTsn,
+    protectionGrade: entry.protectionGrade,
+    nationalStatus: nationalStatusOf(entry.protectionGrade, entry.designations),
     isImported: source === "import",
   };
 }

@@ -1,13 +1,11 @@
 import { createHash } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import { encodeSpeciesPack } from "@deulpan/domain";
-import type { Db, SpeciesRow, Trx } from "../db";
+import { inBatches, type Db, type SpeciesRow, type Trx } from "../db";
 import { refreshProtection } from "../observations";
 import type { Entry, StoredSpecies } from "./entry";
 import { mergeEntries, type Source } from "./merge";
 import { starterList } from "./starter";
-
-const ROWS_PER_INSERT = 500;
 
 export type ListChanges = {
   added: number;
@@ -59,9 +57,7 @@ async function applyEntries(
   const changed = list.filter(
     (one) => !isDeepStrictEqual(one, before.get(one.id)),
   );
-  for (let i = 0; i < changed.length; i += ROWS_PER_INSERT) {
-    await upsert(trx, changed.slice(i, i + ROWS_PER_INSERT).map(toRow));
-  }
+  for (const batch of inBatches(changed)) await upsert(trx, batch.map(toRow));
 
   // Packed here and stored, so that no running server has to pause for it.
   const pack = encodeSpeciesPack(list);

@@ -1,6 +1,7 @@
 import { isUtf8 } from "node:buffer";
 import { readFile } from "node:fs/promises";
 import { parse } from "csv-parse/sync";
+import readXlsx from "read-excel-file/node";
 import { findHeader, HEADER_WITHIN_ROWS } from "./header";
 
 /** `name` is null for a CSV file. A row's index is its number less one. */
@@ -12,26 +13,16 @@ export async function readSheets(file: string): Promise<Sheet[]> {
   return /\.xlsx$/i.test(file) ? readWorkbook(bytes) : [readCsv(bytes)];
 }
 
-async function readWorkbook(bytes: Buffer<ArrayBuffer>): Promise<Sheet[]> {
-  // Slow to load, and no other command needs it.
-  const { default: excel } = await import("exceljs");
-  const workbook = await new excel.Workbook().xlsx
-    .load(new Uint8Array(bytes).buffer)
-    .catch((cause) => {
-      throw new Error("it is damaged, or not an Excel workbook", { cause });
-    });
-
-  return workbook.worksheets.map((sheet) => {
-    const rows = Array.from({ length: sheet.rowCount }, (): string[] => []);
-    sheet.eachRow((row, rowNumber) =>
-      row.eachCell(({ master, col }, columnNumber) => {
-        // A merged cell speaks for every row that it spans, but only in its first column.
-        if (master.col === col)
-          rows[rowNumber - 1][columnNumber - 1] = tidy(master.text);
-      }),
-    );
-    return { name: tidy(sheet.name), rows };
+async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
+  const sheets = await readXlsx(bytes).catch((cause) => {
+    throw new Error("it is damaged, or not an Excel workbook", { cause });
   });
+  return sheets.map(({ sheet, data }) => ({
+    name: tidy(sheet),
+    rows: data.map((row) =>
+      row.map((cell) => (cell === null ? "" : tidy(String(cell)))),
+    ),
+  }));
 }
 
 function readCsv(bytes: Buffer): Sheet {

@@ -167,6 +167,18 @@ describe("a workbook in the official layout", () => {
     ]);
   });
 
+  test("names a fault by the row that Excel shows, below a title and blank rows", async () => {
+    const workbook = new excel.Workbook();
+    const sheet = workbook.addWorksheet("조류");
+    sheet.getCell("B2").value = "국가생물종목록";
+    sheet.getRow(4).values = [null, "학명", "멸종위기", "비고"];
+    sheet.getRow(5).values = [null, "Pica serica", null, { error: "#N/A" }];
+    sheet.getRow(8).values = [null, "Ciconia boyciana", 3, new Date(0)];
+    await expect(
+      readList(write(await workbook.xlsx.writeBuffer(), "list.xlsx")),
+    ).rejects.toThrow('sheet 조류, row 8: "3" is not a protection grade');
+  });
+
   test("is refused when it is damaged", async () => {
     await expect(readList(write("PK cut short", "list.xlsx"))).rejects.toThrow(
       /damaged/,
