@@ -140,3 +140,64 @@ test("a guest reads the discussion, and is taken to sign-in to join it", async (
     await app.button("Back").click();
   }
 });
+
+test("leaving a record asks before an unsent comment is lost, and not once it is sent", async ({
+  app,
+  server,
+}) => {
+  const record = await (await server.signUp("Owner")).record();
+  await openAs(app, await server.signUp("Reader"), record);
+  await app.field("Write a comment").fill("Half a thought");
+  await app.button("Back").click();
+  await app.button("Cancel").click();
+  await expect(app.field("Write a comment")).toHaveValue("Half a thought");
+
+  await app.button("Send comment").click();
+  await expect(app.field("Write a comment")).toHaveValue("");
+  await app.button("Back").click();
+  await expect(app.tab("Home")).toBeVisible();
+});
+
+test("a comment that arrives while the list is still on its way is not lost", async ({
+  app,
+  server,
+}) => {
+  const owner = await server.signUp("Owner");
+  const record = await owner.record();
+  const path = `/observations/${record.id}/comments`;
+  // The list is read once at first, and again when the socket has opened.
+  let reads = 0;
+  await app.page.route(`**${path}`, async (route) => {
+    const response = await route.fetch();
+    if (++reads === 2) {
+      const heard = (await socket).waitForEvent("framereceived");
+      await owner.post(path, { text: "In between" });
+      await heard;
+    }
+    await route.fulfill({ response });
+  });
+  const socket = app.page.waitForEvent("websocket");
+
+  await app.open(`records/${record.id}`);
+  await expect.poll(() => reads).toBeGreaterThan(2);
+  await expect(app.text("In between")).toBeVisible();
+});
+
+test("the longest name fits a small screen, and opens its owner's public records", async ({
+  app,
+  server,
+}) => {
+  const name = "숲".repeat(30);
+  const record = await (await server.signUp("Owner")).record();
+  const commenter = await server.signUp(name);
+  await commenter.record({ taxonGroup: "fungus" });
+  await commenter.post(`/observations/${record.id}/comments`, { text: "Oh" });
+
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await app.open(`records/${record.id}`);
+  const { x, width } = await app.text(name).boundingBox();
+  expect(x + width).toBeLessThan(320);
+
+  await app.link(name).click();
+  await expect(app.records()).toHaveAccessibleName(/Fungus/);
+});

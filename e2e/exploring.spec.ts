@@ -183,6 +183,29 @@ test("the whole country shows few markers with true counts, and 40 records on on
   await expect(app.text("Records at this spot")).toBeVisible();
 });
 
+test("filtering on the Map tab fetches no list until Explore is shown again", async ({
+  app,
+  server,
+}) => {
+  const observer = await server.signUp();
+  await observer.record({ taxonGroup: "bird", ...SEOUL });
+  await observer.record(JEJU);
+  await app.open("explore");
+  await expect(app.records()).toHaveCount(2);
+  await app.tab("Map").last().click();
+
+  const lists = [];
+  app.page.on("request", (request) => {
+    if (request.url().includes("/observations?")) lists.push(request.url());
+  });
+  await choose(app, "Taxon group", "Bird");
+  await expect(markers(app)).toHaveCount(1);
+  expect(lists).toEqual([]);
+
+  await app.tab("Explore").click();
+  await expect(app.records()).toHaveCount(1);
+});
+
 test("dragging the map by a marker moves the map and opens nothing", async ({
   app,
   server,

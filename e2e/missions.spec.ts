@@ -205,3 +205,43 @@ test("a guest reads missions, and is taken to sign-in to join or create one", as
   await app.button("Join").click();
   await expect(app.field("E-mail")).toBeVisible();
 });
+
+test("an open mission says so when its dates lie ahead or behind", async ({
+  app,
+  server,
+}) => {
+  const organiser = await server.signUp("Organiser");
+  const day = (offset) => dayjs().add(offset, "day").format("YYYY-MM-DD");
+  for (const [title, offset] of Object.entries({
+    Yesterday: -1,
+    Today: 0,
+    Tomorrow: 1,
+  }))
+    await plantSurvey(organiser, {
+      title,
+      startDate: day(offset),
+      endDate: day(offset),
+    });
+
+  await app.open("missions");
+  await expect(app.button(/^Yesterday, Dates passed/)).toBeVisible();
+  await expect(app.button(/^Today, Open/)).toBeVisible();
+  await expect(app.button(/^Tomorrow, Starts later/)).toBeVisible();
+});
+
+test("a save that fails at the foot of the editor scrolls to the reason, and keeps the form", async ({
+  app,
+  server,
+}) => {
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await app.signIn(await server.signUp("Organiser"));
+  await app.open("mission-editor");
+  await app.button("Save as draft").click();
+  await expect(app.text(/^A title takes/)).toBeInViewport();
+
+  await app.field("Title").fill("Upo in winter");
+  await app.setOffline(true);
+  await app.button("Save as draft").click();
+  await expect(app.text("Cannot connect")).toBeInViewport();
+  await expect(app.field("Title")).toHaveValue("Upo in winter");
+});

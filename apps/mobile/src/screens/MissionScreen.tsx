@@ -1,6 +1,5 @@
 import { useLayoutEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { IconButton } from "../components/base";
 import {
   ConfirmSheet,
@@ -10,15 +9,12 @@ import {
   ShareButton,
 } from "../components/feedback";
 import { Band } from "../components/layout";
-import { MissionSummary } from "../components/missions";
-import { RecordMap } from "../components/recordMap";
+import { MissionMap, MissionSummary } from "../components/missions";
 import { RecordQueryList } from "../components/records";
 import type { ScreenProps } from "../constants";
 import { useAccount } from "../hooks";
 import { api } from "../store/api";
 import { removeFromMission, useMissionQuery } from "../store/missionEndpoints";
-
-const MAP_HEIGHT = 280;
 
 export function MissionScreen({ navigation, route }: ScreenProps<"Mission">) {
   const { t } = useTranslation();
@@ -51,24 +47,20 @@ export function MissionScreen({ navigation, route }: ScreenProps<"Mission">) {
       <LoadingNotice />
     );
 
-  const filter = { mission: id };
   return (
     <>
       <RecordQueryList
-        filter={filter}
+        filter={{ mission: id }}
+        onRefresh={refetch}
         header={
           <>
             <MissionSummary mission={mission} />
-            <View style={{ height: MAP_HEIGHT }}>
-              <RecordMap
-                filter={filter}
-                area={{
-                  polygon: mission.areaPolygon,
-                  regionCodes: mission.areaRegionCodes,
-                }}
+            <MissionMap mission={mission} />
+            {mission.recordCount > 0 && (
+              <Band
+                title={t("common.records", { count: mission.recordCount })}
               />
-            </View>
-            <Band title={t("common.records", { count: mission.recordCount })} />
+            )}
           </>
         }
         empty={<Notice icon="leaf-outline" message={t("missions.noRecords")} />}

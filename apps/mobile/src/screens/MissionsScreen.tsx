@@ -39,7 +39,15 @@ export function MissionsScreen() {
         onChange={setTab}
       />
       {tab === "open" || signedIn ? (
-        <MissionList key={tab} tab={tab} onCreate={create} />
+        <MissionList
+          key={tab}
+          tab={tab}
+          emptyAction={
+            tab === "joined"
+              ? { label: t("missions.seeOpen"), onPress: () => setTab("open") }
+              : { label: t("screens.MissionEditor"), onPress: create }
+          }
+        />
       ) : (
         <Notice
           icon="flag-outline"

@@ -2,10 +2,15 @@ import { signInSchema } from "@deulpan/domain";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { EmailField, PasswordField } from "../components/account";
+import {
+  EmailField,
+  LinkRequest,
+  OpenedLink,
+  PasswordField,
+} from "../components/account";
 import { Button, Text } from "../components/base";
 import { InlineError } from "../components/feedback";
-import { Column, ScrollPage, Separator } from "../components/layout";
+import { ScrollPage, Separator } from "../components/layout";
 import type { ScreenProps } from "../constants";
 import { useAppSelector } from "../hooks";
 import { useSignIn } from "../hooks/account/useSignIn";
@@ -31,25 +36,10 @@ export function SignInScreen({ navigation, route }: ScreenProps<"SignIn">) {
       await requestLink({ email: form.getValues("email") });
   }
 
-  // A tap spends the link, so that a mail scanner's visit cannot.
-  if (token) {
+  if (token)
     return (
-      <ScrollPage padded>
-        <Text variant="input">{t("account.linkOpened")}</Text>
-        <InlineError message={error} />
-        <Button
-          label={t("account.useLink")}
-          busy={busy}
-          onPress={() => enter(() => api.auth.redeemLink(token))}
-        />
-        <Button
-          kind="outlined"
-          label={t("account.signInOtherwise")}
-          onPress={() => navigation.replace("SignIn")}
-        />
-      </ScrollPage>
+      <OpenedLink token={token} onGiveUp={() => navigation.replace("SignIn")} />
     );
-  }
 
   return (
     <ScrollPage padded>
@@ -64,24 +54,12 @@ export function SignInScreen({ navigation, route }: ScreenProps<"SignIn">) {
       />
       <InlineError message={error} />
       <Button label={t("screens.SignIn")} busy={busy} onPress={submit} />
-      <Column gap="xs">
-        <Button
-          kind="outlined"
-          icon="mail-outline"
-          label={t("account.sendLink")}
-          disabled={busy}
-          onPress={sendLink}
-        />
-        <Text
-          aria-live="polite"
-          variant={linkSentTo ? "strong" : "caption"}
-          color={linkSentTo ? "named" : "label"}
-        >
-          {linkSentTo
-            ? t("account.signInLinkSent", { email: linkSentTo })
-            : t("account.sendLinkHint")}
-        </Text>
-      </Column>
+      <LinkRequest
+        hint={t("account.signInLinkHint")}
+        sent={linkSentTo && t("account.signInLinkSent", { email: linkSentTo })}
+        disabled={busy}
+        onPress={sendLink}
+      />
       <Separator />
       <Button
         kind="plain"

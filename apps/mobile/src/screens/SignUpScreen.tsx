@@ -5,9 +5,10 @@ import { useTranslation } from "react-i18next";
 import {
   DisplayNameField,
   EmailField,
+  LinkRequest,
   PasswordField,
 } from "../components/account";
-import { Button, Text } from "../components/base";
+import { Button } from "../components/base";
 import { InlineError } from "../components/feedback";
 import { ScrollPage, Separator } from "../components/layout";
 import type { ScreenProps } from "../constants";
@@ -47,18 +48,12 @@ export function SignUpScreen({ navigation }: ScreenProps<"SignUp">) {
       />
       <InlineError message={error} />
       <Button label={t("screens.SignUp")} busy={busy} onPress={submit} />
-      <Button
-        kind="outlined"
-        icon="mail-outline"
-        label={t("account.sendLink")}
+      <LinkRequest
+        hint={t("account.signUpLinkHint")}
+        sent={linkSentTo && t("account.signUpLinkSent", { email: linkSentTo })}
         disabled={busy}
         onPress={sendLink}
       />
-      {linkSentTo && (
-        <Text aria-live="polite" variant="strong" color="named">
-          {t("account.signUpLinkSent", { email: linkSentTo })}
-        </Text>
-      )}
       <Separator />
       <Button
         kind="plain"

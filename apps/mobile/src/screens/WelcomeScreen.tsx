@@ -60,14 +60,21 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, gap: space.xl },
-  scene: { height: 320 },
+  page: { flexGrow: 1, gap: space.lg },
+  // On a short screen the picture gives way, so that the buttons stay in sight.
+  scene: {
+    flexGrow: 1,
+    minHeight: 160,
+    maxHeight: 380,
+    marginBottom: space.sm,
+  },
   name: { fontSize: 36, lineHeight: 44, fontWeight: "700" },
   promises: {
     alignSelf: "center",
     paddingHorizontal: space.xl,
     maxWidth: "100%",
+    marginVertical: "auto",
   },
   promise: { flexShrink: 1 },
-  buttons: { marginTop: "auto", paddingHorizontal: space.xl },
+  buttons: { paddingHorizontal: space.xl },
 });

@@ -50,7 +50,9 @@ export async function beginSession({ token, user }: Session): Promise<void> {
 }
 
 async function keepAccount(account: Account): Promise<void> {
+  const { id, displayName, avatarUrl } = account;
   store.dispatch(sessionChanged({ account }));
+  currentNotebook()?.setOwner({ id, displayName, avatarUrl });
   await writeStored(storageKeys.account, account);
 }
 
@@ -63,11 +65,7 @@ export async function refreshAccount(): Promise<void> {
 }
 
 export async function saveProfile(changes: ProfileChanges): Promise<void> {
-  const account = await api.me.update(changes);
-  await keepAccount(account);
-  // The notebook writes its owner's name and photo on every record.
-  await closeNotebook();
-  await openNotebookOf(account);
+  await keepAccount(await api.me.update(changes));
   store.dispatch(serverApi.util.invalidateTags(["Records", "Record", "User"]));
 }
 

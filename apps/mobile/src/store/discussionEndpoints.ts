@@ -64,6 +64,11 @@ function showComment(comment: Comment): void {
     comment.observationId,
     (pages) => void pages.at(-1)?.items.push(comment),
   );
+  // A read still on its way may be older than the comment, and would replace it.
+  const { isLoading } = endpoints.endpoints.comments.select(
+    comment.observationId,
+  )(store.getState());
+  if (isLoading) refresh(comment.observationId, "Comments");
 }
 
 export async function addComment(

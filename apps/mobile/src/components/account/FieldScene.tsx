@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import Svg, { Circle, G, Path } from "react-native-svg";
 import { groupColors } from "../../constants";
 import { useTheme } from "../../hooks";
@@ -10,6 +11,7 @@ export function FieldScene() {
   return (
     <Svg
       aria-hidden
+      style={StyleSheet.absoluteFill}
       width="100%"
       height="100%"
       viewBox="0 0 390 300"
@@ -17,7 +19,7 @@ export function FieldScene() {
     >
       <Circle cx={292} cy={108} r={40} fill={colors.unsentBand} />
       <Path
-        d="M0 176 52 132 96 160 160 104 232 164 286 138 390 184V300H0Z"
+        d="M0 176 52 132 112 164 214 96 288 158 330 138 390 184V300H0Z"
         fill={colors.strip}
       />
       <Path d="M0 206Q100 170 200 196T390 190V300H0Z" fill={colors.band} />

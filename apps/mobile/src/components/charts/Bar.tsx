@@ -16,9 +16,11 @@ type BarProps = {
   most: number;
   caption: string;
   muted?: boolean;
+  /** Leaves the figure out, where neighbours would run together. */
+  bare?: boolean;
 };
 
-export function Bar({ count, most, caption, muted }: BarProps) {
+export function Bar({ count, most, caption, muted, bare }: BarProps) {
   const { i18n } = useTranslation();
   const { colors } = useTheme();
   const text = {
@@ -31,9 +33,15 @@ export function Bar({ count, most, caption, muted }: BarProps) {
       <View style={[styles.plot, { borderColor: colors.outline }]}>
         {count > 0 && (
           <>
-            <Text {...text} color={muted ? "label" : "text"} numberOfLines={1}>
-              {shortCount(count, i18n.language)}
-            </Text>
+            {!bare && (
+              <Text
+                {...text}
+                color={muted ? "label" : "text"}
+                style={styles.figure}
+              >
+                {shortCount(count, i18n.language)}
+              </Text>
+            )}
             <View
               style={{
                 height: Math.max(SHORTEST, (TALLEST * count) / most),
@@ -52,6 +60,7 @@ export function Bar({ count, most, caption, muted }: BarProps) {
 }
 
 const styles = StyleSheet.create({
+  figure: { marginHorizontal: -space.md },
   plot: {
     height: TALLEST + 20,
     justifyContent: "flex-end",

@@ -1,9 +1,10 @@
 import type { Person } from "@deulpan/domain";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import { space } from "../../constants";
 import { useFormats } from "../../hooks";
-import { Avatar, Text } from "../base";
+import { Text } from "../base";
 import { Column, Row } from "../layout";
+import { NAME_INDENT, PersonLink } from "../people";
 
 type BylineProps = {
   author: Person | null;
@@ -14,23 +15,24 @@ type BylineProps = {
 
 /** Something that a person said, under their name and its age. */
 export function Byline({ author, createdAt, children, action }: BylineProps) {
-  const { t } = useTranslation();
   const formats = useFormats();
   return (
-    <Row style={{ alignItems: "flex-start" }}>
-      <Avatar person={author} size={32} />
-      <Column fill>
-        <Row wrap style={{ rowGap: 0 }}>
-          <Text variant="strong">
-            {author?.displayName ?? t("common.deletedUser")}
-          </Text>
-          <Text variant="caption" color="label">
+    <Column>
+      <Row>
+        <Row fill>
+          <PersonLink person={author} />
+          <Text variant="caption" color="label" style={{ flexShrink: 0 }}>
             {formats.ago(createdAt)}
           </Text>
         </Row>
+        {action}
+      </Row>
+      <Column
+        gap="xs"
+        style={{ paddingLeft: NAME_INDENT, marginTop: -space.xs }}
+      >
         {children}
       </Column>
-      {action}
-    </Row>
+    </Column>
   );
 }

@@ -1,5 +1,5 @@
 import { newCommentSchema } from "@deulpan/domain";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAction, useFormats } from "../../hooks";
 import { newId } from "../../platform/ids";
@@ -9,14 +9,21 @@ import { InlineError } from "../feedback";
 import { TextBox } from "../forms";
 import { Column } from "../layout";
 
-type CommentBoxProps = { recordId: string };
+export type CommentBoxProps = {
+  recordId: string;
+  /** Told whether the box holds words that are not sent yet. */
+  onUnsent: (unsent: boolean) => void;
+};
 
-export function CommentBox({ recordId }: CommentBoxProps) {
+export function CommentBox({ recordId, onUnsent }: CommentBoxProps) {
   const { t } = useTranslation();
   const formats = useFormats();
   // The id follows the text: sending the same words again, after a lost answer, makes one comment.
   const [draft, setDraft] = useState({ id: "", text: "" });
   const [problem, setProblem] = useState<string | null>(null);
+
+  const unsent = draft.text.trim() !== "";
+  useEffect(() => onUnsent(unsent), [unsent, onUnsent]);
 
   const send = useAction(async () => {
     const issue = newCommentSchema.shape.text.safeParse(draft.text).error
@@ -41,7 +48,7 @@ export function CommentBox({ recordId }: CommentBoxProps) {
           <IconButton
             icon="send-outline"
             label={t("discussion.sendComment")}
-            disabled={send.busy}
+            disabled={send.busy || !unsent}
             onPress={() => void send.run()}
           />
         }

@@ -1,27 +1,19 @@
-import type { Comment } from "@deulpan/domain";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useAccount, useAppNavigation, useSignedInAction } from "../../hooks";
+import { useAccount, useAppNavigation } from "../../hooks";
 import {
   commentsIn,
-  deleteComment,
   useCommentsInfiniteQuery,
 } from "../../store/discussionEndpoints";
-import { Button, IconButton, Text } from "../base";
-import { ConfirmSheet } from "../feedback";
+import { Button } from "../base";
 import { Column, Section } from "../layout";
-import { Byline } from "./Byline";
-import { CommentBox } from "./CommentBox";
+import { CommentBox, type CommentBoxProps } from "./CommentBox";
+import { CommentItem } from "./CommentItem";
 import { ListState } from "./ListState";
 
-type CommentSectionProps = { recordId: string };
-
-export function CommentSection({ recordId }: CommentSectionProps) {
+export function CommentSection({ recordId, onUnsent }: CommentBoxProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const signedIn = useSignedInAction();
   const account = useAccount();
-  const [deleting, setDeleting] = useState<Comment | null>(null);
   const {
     currentData,
     error,
@@ -36,23 +28,7 @@ export function CommentSection({ recordId }: CommentSectionProps) {
     <Section title={t("discussion.comments")}>
       <Column gap="md">
         {comments?.map((comment) => (
-          <Byline
-            key={comment.id}
-            author={comment.author}
-            createdAt={comment.createdAt}
-            action={
-              comment.authorId === account?.id && (
-                <IconButton
-                  icon="trash-outline"
-                  color="label"
-                  label={t("discussion.deleteComment")}
-                  onPress={signedIn(() => setDeleting(comment))}
-                />
-              )
-            }
-          >
-            <Text selectable>{comment.text}</Text>
-          </Byline>
+          <CommentItem key={comment.id} comment={comment} />
         ))}
         {hasNextPage && (
           <Button
@@ -69,7 +45,7 @@ export function CommentSection({ recordId }: CommentSectionProps) {
           onRetry={refetch}
         />
         {account ? (
-          <CommentBox recordId={recordId} />
+          <CommentBox recordId={recordId} onUnsent={onUnsent} />
         ) : (
           <Button
             kind="outlined"
@@ -78,14 +54,6 @@ export function CommentSection({ recordId }: CommentSectionProps) {
           />
         )}
       </Column>
-      {deleting && (
-        <ConfirmSheet
-          title={t("discussion.deleteComment")}
-          confirmLabel={t("common.delete")}
-          onConfirm={() => deleteComment(deleting)}
-          onClose={() => setDeleting(null)}
-        />
-      )}
     </Section>
   );
 }

@@ -1,4 +1,6 @@
+import { useState } from "react";
 import { useLiveRecord } from "../../hooks/discussion/useLiveRecord";
+import { LeaveGuard } from "../feedback";
 import { CommentSection } from "./CommentSection";
 import { SuggestionSection, type DiscussedRecord } from "./SuggestionSection";
 
@@ -6,10 +8,17 @@ type RecordDiscussionProps = { record: DiscussedRecord };
 
 export function RecordDiscussion({ record }: RecordDiscussionProps) {
   useLiveRecord(record.id);
+  const [suggesting, setSuggesting] = useState(false);
+  const [commenting, setCommenting] = useState(false);
   return (
     <>
-      <SuggestionSection record={record} />
-      <CommentSection recordId={record.id} />
+      <SuggestionSection
+        record={record}
+        suggesting={suggesting}
+        onSuggesting={setSuggesting}
+      />
+      <CommentSection recordId={record.id} onUnsent={setCommenting} />
+      <LeaveGuard unsaved={suggesting || commenting} />
     </>
   );
 }

@@ -10,6 +10,7 @@ import { api } from "../../store/api";
 import { changeNaming } from "../../store/discussionEndpoints";
 import { Button, Text, Touchable } from "../base";
 import { InlineError } from "../feedback";
+import { Row } from "../layout";
 import { Byline } from "./Byline";
 
 type SuggestionItemProps = { suggestion: Suggestion; ownRecord: boolean };
@@ -31,34 +32,32 @@ export function SuggestionItem({ suggestion, ownRecord }: SuggestionItemProps) {
   const backed = ownRecord ? accepted : backedByMe;
 
   return (
-    <Byline
-      author={suggestion.author}
-      createdAt={suggestion.createdAt}
-      action={
-        !backed && (
+    <Byline author={suggestion.author} createdAt={suggestion.createdAt}>
+      <Row>
+        <Touchable
+          role="link"
+          label={formats.species(species)}
+          onPress={() => navigation.navigate("Species", { id: species.id })}
+          style={{ flex: 1 }}
+        >
+          <Text variant="headline" color="named" italic={!species.koreanName}>
+            {formats.species(species)}
+          </Text>
+          {species.koreanName !== "" && (
+            <Text italic color="label">
+              {species.scientificName}
+            </Text>
+          )}
+        </Touchable>
+        {!backed && (
           <Button
             kind="outlined"
             label={t(`discussion.${verb}`)}
             busy={back.busy}
             onPress={signedIn(back.run)}
           />
-        )
-      }
-    >
-      <Touchable
-        role="link"
-        label={formats.species(species)}
-        onPress={() => navigation.navigate("Species", { id: species.id })}
-      >
-        <Text variant="headline" color="named">
-          {formats.species(species)}
-        </Text>
-        {species.koreanName !== "" && (
-          <Text italic color="label">
-            {species.scientificName}
-          </Text>
         )}
-      </Touchable>
+      </Row>
       {reason !== "" && <Text selectable>{reason}</Text>}
       <Text variant="caption" color="label">
         {standing.filter(Boolean).join(" · ")}

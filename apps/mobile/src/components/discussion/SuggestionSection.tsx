@@ -1,5 +1,4 @@
 import type { Observation } from "@deulpan/domain";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAccount, useSignedInAction } from "../../hooks";
 import { useSuggestionsQuery } from "../../store/discussionEndpoints";
@@ -14,13 +13,21 @@ export type DiscussedRecord = Pick<
   "id" | "ownerId" | "taxonGroup"
 >;
 
-type SuggestionSectionProps = { record: DiscussedRecord };
+type SuggestionSectionProps = {
+  record: DiscussedRecord;
+  /** Whether the form is open. */
+  suggesting: boolean;
+  onSuggesting: (open: boolean) => void;
+};
 
-export function SuggestionSection({ record }: SuggestionSectionProps) {
+export function SuggestionSection({
+  record,
+  suggesting,
+  onSuggesting,
+}: SuggestionSectionProps) {
   const { t } = useTranslation();
   const signedIn = useSignedInAction();
   const ownRecord = useAccount()?.id === record.ownerId;
-  const [suggesting, setSuggesting] = useState(false);
   const {
     currentData: suggestions,
     error,
@@ -44,17 +51,14 @@ export function SuggestionSection({ record }: SuggestionSectionProps) {
           onRetry={refetch}
         />
         {suggesting ? (
-          <SuggestionForm
-            record={record}
-            onClose={() => setSuggesting(false)}
-          />
+          <SuggestionForm record={record} onClose={() => onSuggesting(false)} />
         ) : (
           !ownRecord && (
             <Button
               kind="outlined"
               icon="pricetag-outline"
               label={t("discussion.suggest")}
-              onPress={signedIn(() => setSuggesting(true))}
+              onPress={signedIn(() => onSuggesting(true))}
             />
           )
         )}

@@ -1,21 +1,18 @@
 import type { RecordFilter } from "@deulpan/domain";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { space } from "../../constants";
 import { useTheme } from "../../hooks";
-import { Text, Touchable } from "../base";
 import { Chip } from "../forms";
-import { Row } from "../layout";
+import { AppliedFilters } from "./AppliedFilters";
 import {
   filterFacets,
-  isSet,
   without,
   type FilterFacet,
   type MissionChoice,
 } from "./facets";
 import { FacetSheet, type SheetFacet } from "./FacetSheet";
-import { useFacetTitles, useFacetValues } from "./useFilterWording";
+import { useFacetTitles } from "./useFilterWording";
 
 type FilterBarProps = {
   value: RecordFilter;
@@ -26,15 +23,12 @@ type FilterBarProps = {
   missions?: MissionChoice[];
 };
 
-/** A row of chips that open each facet, and under it what is set, each removable. */
+/** A row of chips that open each facet, and under it what is set. */
 export function FilterBar({ value, onChange, own, missions }: FilterBarProps) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const titles = useFacetTitles();
-  const values = useFacetValues(value, missions);
   const [opened, setOpened] = useState<SheetFacet | null>(null);
   const facets = filterFacets.filter((facet) => !own || facet !== "observer");
-  const applied = facets.filter((facet) => isSet(value, facet));
 
   function open(facet: FilterFacet): void {
     if (facet !== "needsName") setOpened(facet);
@@ -61,34 +55,7 @@ export function FilterBar({ value, onChange, own, missions }: FilterBarProps) {
           />
         ))}
       </ScrollView>
-      {applied.length > 0 && (
-        <Row wrap style={{ paddingHorizontal: space.md, rowGap: 0 }}>
-          {applied.map((facet) => {
-            const text = values[facet] ?? titles[facet];
-            return (
-              <Chip
-                key={facet}
-                on
-                icon="close-outline"
-                text={text}
-                label={t("explore.removeFilter", { filter: text })}
-                onPress={() => onChange(without(value, facet))}
-              />
-            );
-          })}
-          {applied.length > 1 && (
-            <Touchable
-              label={t("explore.clearFilters")}
-              onPress={() => onChange({})}
-              style={styles.clear}
-            >
-              <Text variant="strong" color="accentStrong">
-                {t("explore.clearFilters")}
-              </Text>
-            </Touchable>
-          )}
-        </Row>
-      )}
+      <AppliedFilters filter={value} missions={missions} onChange={onChange} />
       {opened && (
         <FacetSheet
           facet={opened}
@@ -105,5 +72,4 @@ export function FilterBar({ value, onChange, own, missions }: FilterBarProps) {
 const styles = StyleSheet.create({
   bar: { paddingVertical: space.xs },
   facets: { paddingHorizontal: space.md, gap: space.sm },
-  clear: { paddingHorizontal: space.xs },
 });

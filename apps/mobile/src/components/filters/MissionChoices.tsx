@@ -4,7 +4,7 @@ import { useJoinedMissions } from "../../hooks/missions/useJoinedMissions";
 import { useMissionsInfiniteQuery } from "../../store/missionEndpoints";
 import { Button } from "../base";
 import { FailureNotice, LoadingNotice, Notice } from "../feedback";
-import { ChoiceRow } from "./ChoiceRow";
+import { ChoiceRow } from "../forms";
 import type { MissionChoice } from "./facets";
 
 type MissionChoicesProps = {

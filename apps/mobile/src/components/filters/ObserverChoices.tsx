@@ -7,9 +7,8 @@ import { useDebounced } from "../../hooks/explore/useDebounced";
 import { useObserversQuery } from "../../store/exploreEndpoints";
 import { Avatar } from "../base";
 import { FailureNotice, LoadingNotice, Notice } from "../feedback";
-import { SearchBox } from "../forms";
+import { ChoiceRow, SearchBox } from "../forms";
 import { Column } from "../layout";
-import { ChoiceRow } from "./ChoiceRow";
 
 const TYPING_PAUSE_MS = 250;
 const AVATAR = 32;

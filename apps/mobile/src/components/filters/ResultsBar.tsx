@@ -34,7 +34,9 @@ export function ResultsBar({ filter, children }: ResultsBarProps) {
         color={currentData ? "text" : "label"}
         style={styles.half}
       >
-        {summary && t("common.records", { count: summary.total })}
+        {summary
+          ? t("common.records", { count: summary.total })
+          : t(isError ? "explore.noTotal" : "explore.counting")}
       </Text>
       {children && (
         <View style={[styles.half, styles.control]}>{children}</View>

@@ -1,6 +1,7 @@
 export * from "./ButtonField";
 export * from "./Chip";
 export * from "./ChipChoices";
+export * from "./ChoiceRow";
 export * from "./DateField";
 export * from "./Field";
 export * from "./FormTextField";

@@ -9,7 +9,7 @@ import { IconButton } from "../base";
 import { Separator } from "../layout";
 
 /** Map labels go without a province's long legal form, as on any Korean map. */
-const LEGAL_FORM = /(통합)?(특별자치[시도]|특별시|광역시)$/;
+const LEGAL_FORM = /(통합)?(특별자치[시도]|특별시|광역시)$|(-do| State)$/;
 
 type MapCanvasProps = Omit<MapProps, "theme" | "nameOf" | "label"> & {
   label?: string;

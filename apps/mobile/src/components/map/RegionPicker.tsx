@@ -4,8 +4,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { useFormats } from "../../hooks";
-import { Button, Icon, Text, Touchable, type IconName } from "../base";
+import { Button } from "../base";
 import { Sheet } from "../feedback";
+import { ChoiceRow } from "../forms";
 import { Column, Row, Separator } from "../layout";
 
 type RegionPickerProps = {
@@ -30,7 +31,7 @@ export function RegionPicker({ values, onChange, onClose }: RegionPickerProps) {
       (other) => !regionCovers(code, other) && !regionCovers(other, code),
     );
     return (
-      <RegionRow
+      <ChoiceRow
         key={code}
         text={text}
         checked={on}
@@ -44,14 +45,13 @@ export function RegionPicker({ values, onChange, onClose }: RegionPickerProps) {
     const count = values.filter((code) =>
       regionCovers(region.code, code),
     ).length;
-    const name = formats.regionName(region);
     const chosen = values.includes(region.code)
-      ? t("map.allOf", { region: name })
+      ? t("map.whole")
       : t("map.chosen", { count });
     return (
-      <RegionRow
+      <ChoiceRow
         key={region.code}
-        text={name}
+        text={formats.regionName(region)}
         note={count > 0 ? chosen : undefined}
         icon="chevron-forward-outline"
         onPress={() => setProvince(region)}
@@ -94,33 +94,5 @@ export function RegionPicker({ values, onChange, onClose }: RegionPickerProps) {
         </Column>
       </Row>
     </Sheet>
-  );
-}
-
-type RegionRowProps = {
-  text: string;
-  note?: string;
-  checked?: boolean;
-  icon: IconName;
-  onPress: () => void;
-};
-
-function RegionRow({ text, note, checked, icon, onPress }: RegionRowProps) {
-  return (
-    <Touchable
-      role={checked === undefined ? "button" : "checkbox"}
-      aria-checked={checked}
-      label={note ? `${text}, ${note}` : text}
-      onPress={onPress}
-    >
-      <Row padded>
-        <Text variant="input" style={{ flex: 1 }}>
-          {text}
-        </Text>
-        {note && <Text color="accentStrong">{note}</Text>}
-        <Icon name={icon} size={22} />
-      </Row>
-      <Separator />
-    </Touchable>
   );
 }

@@ -7,9 +7,10 @@ import {
 } from "@deulpan/domain";
 import { zodResolver } from "@hookform/resolvers/zod";
 import dayjs from "dayjs";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import type { ScrollView } from "react-native";
 import { useAction, useAppNavigation, useFormats } from "../../hooks";
 import { newId } from "../../platform/ids";
 import { saveMission } from "../../store/missionEndpoints";
@@ -50,6 +51,7 @@ export function MissionForm({ mission }: MissionFormProps) {
   const { t } = useTranslation();
   const formats = useFormats();
   const navigation = useAppNavigation();
+  const page = useRef<ScrollView>(null);
   const [defaultValues] = useState(() => startingValues(mission));
   const [saved, setSaved] = useState(false);
   const form = useForm<NewMission, unknown, NewMission>({
@@ -60,14 +62,22 @@ export function MissionForm({ mission }: MissionFormProps) {
   const { errors, isDirty, isSubmitted } = form.formState;
 
   const save = useAction((state: MissionState) =>
-    form.handleSubmit(async (checked) => {
-      await saveMission(
-        { ...checked, id: defaultValues.id, state },
-        mission !== undefined,
-      );
-      showToast(t("missions.saved"));
-      setSaved(true);
-    })(),
+    form.handleSubmit(
+      async (checked) => {
+        // Where a refusal will show.
+        page.current?.scrollTo({ y: 0 });
+        await saveMission(
+          { ...checked, id: defaultValues.id, state },
+          mission !== undefined,
+        );
+        showToast(t("missions.saved"));
+        setSaved(true);
+      },
+      ({ title, description }) =>
+        title || description
+          ? page.current?.scrollTo({ y: 0 })
+          : page.current?.scrollToEnd(),
+    )(),
   );
 
   function change(changes: Partial<Values>): void {
@@ -86,7 +96,7 @@ export function MissionForm({ mission }: MissionFormProps) {
   }, [saved, navigation, defaultValues.id]);
 
   return (
-    <ScrollPage padded>
+    <ScrollPage ref={page} padded>
       <HeaderSave
         busy={save.busy}
         onPress={() => save.run(mission?.state ?? "open")}

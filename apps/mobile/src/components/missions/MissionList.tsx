@@ -5,9 +5,13 @@ import { useMissionsInfiniteQuery } from "../../store/missionEndpoints";
 import { FailureNotice, LoadingNotice, Notice } from "../feedback";
 import { MissionRow } from "./MissionRow";
 
-type MissionListProps = { tab: MissionTab; onCreate: () => void };
+type MissionListProps = {
+  tab: MissionTab;
+  /** Offered when the tab has no missions. */
+  emptyAction: { label: string; onPress: () => void };
+};
 
-export function MissionList({ tab, onCreate }: MissionListProps) {
+export function MissionList({ tab, emptyAction }: MissionListProps) {
   const { t } = useTranslation();
   const {
     currentData,
@@ -30,7 +34,7 @@ export function MissionList({ tab, onCreate }: MissionListProps) {
         icon="flag-outline"
         message={t(`missions.empty.${tab}`)}
         hint={t("missions.emptyHint")}
-        action={{ label: t("screens.MissionEditor"), onPress: onCreate }}
+        action={emptyAction}
       />
     );
   }

@@ -1,19 +1,28 @@
 import type { Mission } from "@deulpan/domain";
 import { useAppNavigation, useTheme } from "../../hooks";
-import { useMissionWording } from "../../hooks/missions/useMissionWording";
+import {
+  stageOf,
+  useMissionWording,
+} from "../../hooks/missions/useMissionWording";
 import { Icon, Text, Touchable } from "../base";
 import { Column, Row, Separator } from "../layout";
+
+const rules = [
+  { rule: "groups", icon: "leaf-outline" },
+  { rule: "area", icon: "location-outline" },
+  { rule: "dates", icon: "calendar-outline" },
+] as const;
 
 type MissionRowProps = { mission: Mission };
 
 export function MissionRow({ mission }: MissionRowProps) {
   const navigation = useAppNavigation();
   const { colors } = useTheme();
-  const { groups, area, dates, standing } = useMissionWording(mission);
+  const wording = useMissionWording(mission);
   return (
     <>
       <Touchable
-        label={`${mission.title}, ${standing}`}
+        label={`${mission.title}, ${wording.standing}`}
         onPress={() => navigation.navigate("Mission", { id: mission.id })}
         style={{ backgroundColor: colors.row }}
       >
@@ -21,14 +30,20 @@ export function MissionRow({ mission }: MissionRowProps) {
           <Column fill gap="xs">
             <Text
               variant="headline"
-              color={mission.state === "open" ? "named" : "label"}
+              color={stageOf(mission) === "open" ? "named" : "label"}
             >
               {mission.title}
             </Text>
-            <Text numberOfLines={2}>{`${groups} · ${area}`}</Text>
-            <Text>{dates}</Text>
+            {rules.map(({ rule, icon }) => (
+              <Row key={rule}>
+                <Icon name={icon} size={16} color="label" />
+                <Text numberOfLines={1} style={{ flex: 1 }}>
+                  {wording[rule]}
+                </Text>
+              </Row>
+            ))}
             <Text variant="caption" color="label">
-              {standing}
+              {wording.standing}
             </Text>
           </Column>
           <Icon name="chevron-forward-outline" size={18} />

@@ -1,8 +1,14 @@
 import type { Mission } from "@deulpan/domain";
 import { useTranslation } from "react-i18next";
-import { useMissionWording } from "../../hooks/missions/useMissionWording";
-import { Avatar, Text } from "../base";
-import { DetailLine, Row, Section } from "../layout";
+import { ScrollView } from "react-native";
+import { space } from "../../constants";
+import {
+  stageOf,
+  useMissionWording,
+} from "../../hooks/missions/useMissionWording";
+import { Text } from "../base";
+import { DetailLine, Section } from "../layout";
+import { PersonLink } from "../people";
 import { MissionActions } from "./MissionActions";
 
 type MissionSummaryProps = { mission: Mission };
@@ -20,7 +26,7 @@ export function MissionSummary({ mission }: MissionSummaryProps) {
         </Text>
         <Text
           variant="strong"
-          color={mission.state === "open" ? "named" : "label"}
+          color={stageOf(mission) === "open" ? "named" : "label"}
         >
           {wording.standing}
         </Text>
@@ -45,17 +51,18 @@ export function MissionSummary({ mission }: MissionSummaryProps) {
       <Section
         title={t("missions.participants", { count: participantIds.length })}
       >
-        <Row wrap gap="md">
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={{ gap: space.lg, alignItems: "center" }}
+        >
           {participants.map((person) => (
-            <Row key={person.id} gap="xs">
-              <Avatar person={person} size={28} />
-              <Text>{person.displayName}</Text>
-            </Row>
+            <PersonLink key={person.id} person={person} />
           ))}
           {unnamed > 0 && (
             <Text color="label">{t("missions.more", { count: unnamed })}</Text>
           )}
-        </Row>
+        </ScrollView>
       </Section>
     </>
   );

@@ -12,6 +12,7 @@ import {
   type Viewport,
 } from "../../platform/map";
 import { Notice, Sheet } from "../feedback";
+import { isFiltered } from "../filters";
 import { Column } from "../layout";
 import { COUNTRY, Dot, MapCanvas, outlinesOf, Ring, viewOf } from "../map";
 import { RecordQueryList } from "../records";
@@ -51,7 +52,9 @@ export function RecordMap({ filter, area, nearObserver }: RecordMapProps) {
     map,
     Boolean(nearObserver) && !frame,
   );
-  const empty = t(area ? "map.noneYet" : "explore.noMatches");
+  const empty = t(
+    !area && isFiltered(filter) ? "explore.noMatches" : "map.noneYet",
+  );
 
   useEffect(() => {
     if (frame) map.current?.show(frame);

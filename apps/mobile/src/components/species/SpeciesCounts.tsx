@@ -8,6 +8,9 @@ import { Bar } from "../charts";
 import { LoadingNotice } from "../feedback";
 import { Column, Row } from "../layout";
 
+/** Twelve bars side by side have room for three digits each. Beyond that only the peak has its figure. */
+const WIDEST_FIGURE = 999;
+
 type SpeciesCountsProps = {
   detail: SpeciesDetail | undefined;
   error: unknown;
@@ -57,6 +60,10 @@ export function SpeciesCounts({ detail, error, onRetry }: SpeciesCountsProps) {
               <Bar
                 count={count}
                 most={most}
+                bare={
+                  most > WIDEST_FIGURE &&
+                  i !== detail.recordsByMonth.indexOf(most)
+                }
                 caption={month.format(t("species.narrowMonth"))}
               />
             </Column>

@@ -1,13 +1,14 @@
 import type { RecordFilter } from "@deulpan/domain";
+import { filterChanged } from "../../store/explore";
 import { useAppNavigation } from "../useAppNavigation";
-import { useExploreFilter } from "./useExploreFilter";
+import { useAppDispatch } from "../useAppStore";
 
 /** Opens Explore on the records that match a filter. */
 export function useExploreRecords(): (filter: RecordFilter) => void {
-  const [, setFilter] = useExploreFilter();
+  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   return (filter) => {
-    setFilter(filter);
+    dispatch(filterChanged(filter));
     navigation.popTo("Tabs", { screen: "Explore" });
   };
 }

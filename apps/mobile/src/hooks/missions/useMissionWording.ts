@@ -1,6 +1,19 @@
-import type { Mission } from "@deulpan/domain";
+import type { Mission, MissionState } from "@deulpan/domain";
+import dayjs from "dayjs";
 import { useTranslation } from "react-i18next";
 import { useFormats } from "../useFormats";
+
+/** An open mission stays open outside its dates, for records made within them. */
+export function stageOf({
+  state,
+  startDate,
+  endDate,
+}: Mission): MissionState | "upcoming" | "past" {
+  if (state !== "open") return state;
+  const today = dayjs().format("YYYY-MM-DD");
+  if (today < startDate) return "upcoming";
+  return endDate !== null && today > endDate ? "past" : "open";
+}
 
 /** A mission's rules and standing as words. */
 export function useMissionWording(
@@ -23,7 +36,7 @@ export function useMissionWording(
       ? `${start} – ${formats.date(endDate)}`
       : t("missions.fromDate", { date: start }),
     standing: [
-      t(`missions.state.${mission.state}`),
+      t(`missions.state.${stageOf(mission)}`),
       ...(mission.isPublic ? [] : [t("missions.unlisted")]),
       t("missions.participants", { count: mission.participantIds.length }),
       t("common.records", { count: mission.recordCount }),

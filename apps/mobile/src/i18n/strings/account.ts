@@ -16,7 +16,8 @@ const en = {
   showPassword: "Show password",
   hidePassword: "Hide password",
   sendLink: "E-mail me a link instead",
-  sendLinkHint:
+  signUpLinkHint: "With a link, the password can stay empty.",
+  signInLinkHint:
     "A link needs no password, so it also helps when you forgot yours.",
   signInLinkSent:
     "If {{email}} has an account, a link is on its way. It works once, for 15 minutes.",
@@ -63,7 +64,8 @@ const ko: typeof en = {
   showPassword: "비밀번호 보기",
   hidePassword: "비밀번호 숨기기",
   sendLink: "이메일로 링크 받기",
-  sendLinkHint: "비밀번호를 잊었을 때도 링크로 로그인할 수 있습니다.",
+  signUpLinkHint: "링크로 가입하면 비밀번호는 비워 두어도 됩니다.",
+  signInLinkHint: "비밀번호를 잊었을 때도 링크로 로그인할 수 있습니다.",
   signInLinkSent:
     "{{email}} 계정이 있다면 링크를 보냈습니다. 15분 안에 한 번만 쓸 수 있습니다.",
   signUpLinkSent:

@@ -1,6 +1,12 @@
 const en = {
   tab: { open: "Open", joined: "Joined", mine: "Mine" },
-  state: { draft: "Draft", open: "Open", closed: "Closed" },
+  state: {
+    draft: "Draft",
+    open: "Open",
+    closed: "Closed",
+    upcoming: "Starts later",
+    past: "Dates passed",
+  },
   empty: {
     open: "No open missions yet",
     joined: "You have not joined a mission yet",
@@ -8,6 +14,7 @@ const en = {
   },
   emptyHint: "A mission gathers records on one theme, place or season.",
   signInToSee: "Sign in to join and organise missions",
+  seeOpen: "See open missions",
   create: "Create",
   editTitle: "Edit mission",
   joinedHeading: "Joined missions",
@@ -58,7 +65,13 @@ const en = {
 
 const ko: typeof en = {
   tab: { open: "진행 중", joined: "참여 중", mine: "내가 만든" },
-  state: { draft: "초안", open: "진행 중", closed: "종료" },
+  state: {
+    draft: "초안",
+    open: "진행 중",
+    closed: "종료",
+    upcoming: "시작 전",
+    past: "기간 지남",
+  },
   empty: {
     open: "아직 진행 중인 미션이 없습니다",
     joined: "아직 참여한 미션이 없습니다",
@@ -66,6 +79,7 @@ const ko: typeof en = {
   },
   emptyHint: "미션은 한 가지 주제, 장소, 계절의 기록을 함께 모읍니다.",
   signInToSee: "로그인하면 미션에 참여하고 미션을 만들 수 있습니다",
+  seeOpen: "진행 중인 미션 보기",
   create: "만들기",
   editTitle: "미션 수정",
   joinedHeading: "참여 중인 미션",

@@ -1,0 +1,71 @@
+import type { RecordFilter } from "@deulpan/domain";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { space } from "../../constants";
+import { Text, Touchable } from "../base";
+import { Chip } from "../forms";
+import { Row } from "../layout";
+import { filterFacets, isSet, without, type MissionChoice } from "./facets";
+import { useFacetTitles, useFacetValues } from "./useFilterWording";
+
+type AppliedFiltersProps = {
+  filter: RecordFilter;
+  missions?: MissionChoice[];
+  onChange: (filter: RecordFilter) => void;
+};
+
+/** What is set, each removable. It keeps to one line, so that the results keep their room. */
+export function AppliedFilters({
+  filter,
+  missions,
+  onChange,
+}: AppliedFiltersProps) {
+  const { t } = useTranslation();
+  const titles = useFacetTitles();
+  const values = useFacetValues(filter, missions);
+  const applied = filterFacets.filter((facet) => isSet(filter, facet));
+  if (applied.length === 0) return null;
+
+  return (
+    <Row style={{ gap: 0 }}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
+        {applied.map((facet) => {
+          const text = values[facet] ?? titles[facet];
+          return (
+            <View key={facet} style={styles.chip}>
+              <Chip
+                on
+                icon="close-outline"
+                text={text}
+                label={t("explore.removeFilter", { filter: text })}
+                onPress={() => onChange(without(filter, facet))}
+              />
+            </View>
+          );
+        })}
+      </ScrollView>
+      {applied.length > 1 && (
+        <Touchable
+          label={t("explore.clearFilters")}
+          onPress={() => onChange({})}
+          style={styles.clear}
+        >
+          <Text variant="strong" color="accentStrong">
+            {t("explore.clearCount", { count: applied.length })}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { paddingHorizontal: space.md, gap: space.sm },
+  // Room for two full dates.
+  chip: { maxWidth: 296 },
+  clear: { paddingHorizontal: space.md },
+});
