@@ -24,7 +24,9 @@ const grades: Record<string, ProtectionGrade> = {
   2: "II",
 };
 
-const NOTHING = /^(|-|0|n|no|x|false|n\/?a|null|없음|해당 ?없음)$/i;
+// #N/A is what a lookup formula leaves where it found nothing.
+const NOTHING =
+  /^(|-|0|n|no|x|×|false|#?n\/?a|null|(해당 ?)?없음|비해당|미지정|아니[오요])$/i;
 
 export function readGroup(cell: string): TaxonGroup | undefined {
   const name = cell.replaceAll(" ", "").toLowerCase();

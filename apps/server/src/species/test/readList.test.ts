@@ -60,6 +60,18 @@ describe("a CSV file", () => {
     },
   );
 
+  test.each(["×", "#N/A", "아니오", "비해당"])(
+    "takes %s for no mark",
+    async (mark) => {
+      const { entries } = await readList(
+        write(CSV.replace(",I,1", `,${mark},${mark}`)),
+      );
+      expect(entries).toEqual([
+        { ...STORK, protectionGrade: null, designations: [] },
+      ]);
+    },
+  );
+
   test("tells of repeated rows and rows with no name", async () => {
     expect(await readList(write(`${CSV}${ROW}\n합계,2\n`))).toMatchObject({
       entries: [STORK],
