@@ -10,6 +10,7 @@ const standIns = {
   "expo-location": "location",
   "expo-media-library": "mediaLibrary",
   "expo-secure-store": "secureStore",
+  "expo-video-thumbnails": "videoThumbnails",
   "@react-native-async-storage/async-storage": "asyncStorage",
   "@react-native-community/netinfo": "netInfo",
 };

@@ -1,14 +1,18 @@
-import { expect, type Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 import { PASSWORD } from "../../apps/server/test/client";
 
 /** What a person does with the app, in English. Earlier screens stay mounted, so only what is visible counts. */
 export function driveApp(page: Page, serverUrl: string) {
+  // A tab that was left still has a size, behind the current one.
+  const uncovered = page.locator(':not([aria-hidden="true"] *)');
+  const onScreen = (found: Locator) =>
+    found.and(uncovered).filter({ visible: true });
   const byRole = (role) => (name: string | RegExp) =>
-    page.getByRole(role, { name, exact: true }).filter({ visible: true });
+    onScreen(page.getByRole(role, { name, exact: true }));
   const button = byRole("button");
   const tab = byRole("tab");
   const field = (label: string) =>
-    page.getByLabel(label, { exact: true }).filter({ visible: true });
+    onScreen(page.getByLabel(label, { exact: true }));
   const open = (route = "home") =>
     page.goto(`${process.env.APP_URL ?? serverUrl}/app/${route}`);
 
@@ -20,8 +24,8 @@ export function driveApp(page: Page, serverUrl: string) {
     field,
     link: byRole("link"),
     text: (text: string | RegExp) =>
-      page.getByText(text, { exact: true }).filter({ visible: true }),
-    records: () => page.getByTestId("record").filter({ visible: true }),
+      onScreen(page.getByText(text, { exact: true })),
+    records: () => onScreen(page.getByTestId("record")),
     setOffline: (offline: boolean) => page.context().setOffline(offline),
 
     /** Ends on Home. */

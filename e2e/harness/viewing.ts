@@ -1,22 +1,6 @@
 import { expect } from "@playwright/test";
 import type { App } from "./app";
-
-const SAMPLE_RATE = 8000;
-
-/** A silent mono WAV. */
-export function makeSound(seconds: number) {
-  const samples = Buffer.alloc(2 * SAMPLE_RATE * seconds);
-  const header = Buffer.alloc(44);
-  header.write("RIFF", 0);
-  header.writeUInt32LE(36 + samples.length, 4);
-  header.write("WAVEfmt ", 8);
-  [16, 0x10001, SAMPLE_RATE, 2 * SAMPLE_RATE, 0x100002].forEach((field, i) =>
-    header.writeUInt32LE(field, 16 + 4 * i),
-  );
-  header.write("data", 36);
-  header.writeUInt32LE(samples.length, 40);
-  return Buffer.concat([header, samples]);
-}
+import { makeSound } from "./clips";
 
 /** Posts `count` records, each with a tiny sound unless `describe` gives it media. */
 export async function postRecords(person, count, describe?) {

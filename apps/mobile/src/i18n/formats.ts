@@ -1,10 +1,14 @@
 import type { ApiFailure } from "@deulpan/api-client";
 import {
+  formatOffset,
   isErrorCode,
   isInKorea,
   isProblem,
+  KOREA_OFFSET_MINUTES,
+  offsetMinutesOf,
   wallClockOf,
   type Observation,
+  type Point,
   type Region,
   type SpeciesName,
 } from "@deulpan/domain";
@@ -42,8 +46,13 @@ export function createFormats(t: TFunction, language: string) {
     /** An observation's own wall clock, whatever zone the reader is in. */
     observedDate: (observedAt: string) =>
       format(wallClockOf(observedAt), "date"),
-    observedTime: (observedAt: string) =>
-      format(wallClockOf(observedAt), "dateTime"),
+    observedTime(observedAt: string): string {
+      const time = format(wallClockOf(observedAt), "dateTime");
+      const offset = offsetMinutesOf(observedAt);
+      return offset === KOREA_OFFSET_MINUTES
+        ? time
+        : `${time} (UTC${formatOffset(offset)})`;
+    },
     /** A YYYY-MM-DD date. */
     date: (date: string) => format(dayjs(date), "date"),
     /** A YYYY-MM month. */
@@ -56,6 +65,9 @@ export function createFormats(t: TFunction, language: string) {
     megabytes: (bytes: number) =>
       `${(bytes / 1024 / 1024).toLocaleString(language, { maximumFractionDigits: 1 })} MB`,
 
+    degrees: ({ lat, lng }: Point) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`,
+    accuracy: (metres: number) =>
+      `±${Math.ceil(metres).toLocaleString(language)} m`,
     regionName,
     region,
     place(record: Pick<Observation, "regionCode" | "lat" | "lng">): string {

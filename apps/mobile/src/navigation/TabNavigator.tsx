@@ -75,6 +75,10 @@ export function TabNavigator({ navigation }: ScreenProps<"Tabs">) {
           tabBarBadgeStyle: {
             backgroundColor: colors.unsentBand,
             color: colors.onBand,
+            fontSize: 11,
+            // Its width grows away from the icon.
+            start: "70%",
+            end: "auto",
           },
         }}
       />

@@ -2,23 +2,32 @@ import { localMonthOf } from "@deulpan/domain";
 import { useTranslation } from "react-i18next";
 import { Notice } from "../components/feedback";
 import { Band } from "../components/layout";
-import { PersonHeader, RecordQueryList } from "../components/records";
+import {
+  PersonHeader,
+  RecordQueryList,
+  useHeaderRefresh,
+} from "../components/records";
 import type { ScreenProps } from "../constants";
 import { useAppSelector, useFormats } from "../hooks";
-import { isGone, useObserverQuery } from "../store/recordEndpoints";
+import { useObserverQuery } from "../store/recordEndpoints";
 import { findSeenPerson } from "../store/seenRecords";
-import { failureOf } from "../store/serverApi";
+import { isGone } from "../store/serverApi";
 
 export function ObserverScreen({ route }: ScreenProps<"Observer">) {
   const { t } = useTranslation();
   const formats = useFormats();
   const { id } = route.params;
-  const { currentData: user, error } = useObserverQuery(id, {
+  const {
+    currentData: user,
+    error,
+    refetch,
+  } = useObserverQuery(id, {
     refetchOnMountOrArgChange: true,
   });
   const seen = useAppSelector((state) => findSeenPerson(state.seenRecords, id));
+  const list = useHeaderRefresh();
 
-  if (isGone(failureOf(error)))
+  if (isGone(error))
     return <Notice icon="person-outline" message={t("records.observerGone")} />;
 
   const person = user ?? seen;
@@ -28,7 +37,9 @@ export function ObserverScreen({ route }: ScreenProps<"Observer">) {
   ];
   return (
     <RecordQueryList
+      ref={list}
       filter={{ observer: id }}
+      onRefresh={refetch}
       header={
         <>
           {person && <PersonHeader person={person} facts={facts ?? []} />}

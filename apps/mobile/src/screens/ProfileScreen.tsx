@@ -1,9 +1,8 @@
 import { useLayoutEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AccountMenuButton } from "../components/account";
 import { Notice } from "../components/feedback";
 import { Column } from "../components/layout";
-import { MyRecords } from "../components/profile";
+import { MyRecords, ProfileActions } from "../components/profile";
 import { NewRecordFab } from "../components/records";
 import { StatusStrip } from "../components/sync";
 import { useAccount, useAppNavigation } from "../hooks";
@@ -15,7 +14,7 @@ export function ProfileScreen() {
 
   useLayoutEffect(() => {
     navigation.setOptions({
-      headerRight: () => account && <AccountMenuButton />,
+      headerRight: () => account && <ProfileActions />,
     });
   }, [navigation, account]);
 

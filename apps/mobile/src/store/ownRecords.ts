@@ -16,11 +16,9 @@ export const selectOwnById = createSelector(
     new Map(records.map((record) => [record.id, record])),
 );
 
-/** Drafts and records with a waiting edit. Those that failed come first: they may need the observer. */
-export const selectUnsent = createSelector(selectOwnRecords, (records) => {
-  const unsent = records.filter(({ syncState }) => syncState !== "synced");
-  return [
-    ...unsent.filter(({ syncState }) => syncState === "failed"),
-    ...unsent.filter(({ syncState }) => syncState !== "failed"),
-  ];
-});
+/** Drafts and records with a waiting edit: those that may need the observer, then those on their way, then the rest. */
+export const selectUnsent = createSelector(selectOwnRecords, (records) =>
+  ["failed", "uploading", "draft"].flatMap((state) =>
+    records.filter(({ syncState }) => syncState === state),
+  ),
+);

@@ -1,4 +1,3 @@
-import type { ApiFailure } from "@deulpan/api-client";
 import {
   conditionsOf,
   type Observation,
@@ -11,16 +10,11 @@ import { api } from "./api";
 import { currentNotebook } from "./notebook";
 import { spans } from "./recordOrder";
 import { recordsGone, recordsSeen } from "./seenRecords";
-import { attempt, serverApi } from "./serverApi";
+import { attempt, isGone, serverApi } from "./serverApi";
 import { store } from "./store";
 
 export type RecordQuery = { filter: RecordFilter; sort: RecordSort };
 export type RecordPage = Page<Observation>;
-
-/** Deleted, or no longer shown to this reader. */
-export function isGone(failure: ApiFailure | null): boolean {
-  return failure?.kind === "answered" && [404, 410].includes(failure.status);
-}
 
 function accountId(): string | undefined {
   return store.getState().session.account?.id;

@@ -41,6 +41,12 @@ export function failureOf(error: unknown): ApiFailure | null {
     : null;
 }
 
+/** Deleted, or no longer shown to this reader. */
+export function isGone(error: unknown): boolean {
+  const failure = failureOf(error);
+  return failure?.kind === "answered" && [404, 410].includes(failure.status);
+}
+
 /** How an infinite query walks the server's lists. The first page has no cursor. */
 export const cursorPages = {
   initialPageParam: "",

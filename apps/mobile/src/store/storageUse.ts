@@ -1,16 +1,16 @@
+import type { StorageUsed } from "@deulpan/sync";
 import { imageCache } from "../platform/imageCache";
 import { currentNotebook } from "./notebook";
 import { clearStoredCaches } from "./storedValue";
 
-export type StorageUse = { unsentBytes: number; clearableBytes: number };
-
-export async function measureStorage(): Promise<StorageUse> {
+export async function measureStorage(): Promise<StorageUsed> {
   const [notebook, imageBytes] = await Promise.all([
     currentNotebook()?.storageUsed(),
     imageCache.bytes(),
   ]);
   return {
     unsentBytes: notebook?.unsentBytes ?? 0,
+    thumbnailBytes: notebook?.thumbnailBytes ?? 0,
     clearableBytes: (notebook?.clearableBytes ?? 0) + imageBytes,
   };
 }

@@ -7,7 +7,9 @@ import { typography, type Colors } from "../../constants";
 import { useTheme } from "../../hooks";
 
 // Korean breaks between words, not inside them. iOS is told so by a prop, and a browser by this style.
-const wholeWords = Platform.select<object>({ web: { wordBreak: "keep-all" } });
+const wholeWords = Platform.select<object>({
+  web: { wordBreak: "keep-all", overflowWrap: "anywhere" },
+});
 
 type TextProps = NativeTextProps & {
   variant?: keyof typeof typography;

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { space } from "../../constants";
 import { useFormats, useTheme } from "../../hooks";
-import { failureOf } from "../../store/serverApi";
+import { failureOf, isGone } from "../../store/serverApi";
 import { Button, Icon, Text, type IconName } from "../base";
 import { Column } from "../layout";
 
@@ -54,7 +54,7 @@ export function FailureNotice({ error, onRetry }: FailureNoticeProps) {
     <Notice
       icon="alert-circle-outline"
       message={formats.failure(failure)}
-      action={action}
+      action={isGone(failure) ? undefined : action}
     />
   ) : (
     <Notice

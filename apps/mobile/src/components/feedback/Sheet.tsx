@@ -51,7 +51,11 @@ export function Sheet({ title, onClose, full, children }: SheetProps) {
           <View
             style={[
               full ? styles.fill : styles.panel,
-              { backgroundColor: colors.header, paddingBottom: insets.bottom },
+              {
+                backgroundColor: colors.header,
+                borderColor: colors.hairline,
+                paddingBottom: insets.bottom,
+              },
             ]}
           >
             <Row style={styles.header}>
@@ -81,6 +85,6 @@ export function Sheet({ title, onClose, full, children }: SheetProps) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   backdrop: { flex: 1, minHeight: TARGET },
-  panel: { flexShrink: 1 },
+  panel: { flexShrink: 1, borderTopWidth: 1 },
   header: { padding: space.xs, paddingLeft: TARGET + space.md },
 });

@@ -1,12 +1,12 @@
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
-import { RADIUS, space } from "../../constants";
+import { space } from "../../constants";
 import { useTheme } from "../../hooks";
 import { Text } from "../base";
 
 // Below the header, so that its buttons stay in reach.
-const HEADER_CLEARANCE = 72;
+const HEADER_HEIGHT = Platform.select({ ios: 44, android: 56, default: 64 });
 
 export function showToast(
   message: string,
@@ -27,9 +27,9 @@ function ToastBody({ message, failed }: ToastBodyProps) {
     <View
       style={{
         backgroundColor: failed ? colors.error : colors.named,
-        borderRadius: RADIUS,
-        padding: space.md,
-        marginHorizontal: space.md,
+        alignSelf: "stretch",
+        paddingVertical: space.lg,
+        paddingHorizontal: space.md,
       }}
     >
       <Text aria-live="polite" variant="strong" color="onAccent" centred>
@@ -46,5 +46,5 @@ const config: ToastConfig = {
 
 export function Toasts() {
   const { top } = useSafeAreaInsets();
-  return <Toast config={config} topOffset={top + HEADER_CLEARANCE} />;
+  return <Toast config={config} topOffset={top + HEADER_HEIGHT} />;
 }

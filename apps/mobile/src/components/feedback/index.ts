@@ -3,6 +3,8 @@ export * from "./InlineError";
 export * from "./LeaveGuard";
 export * from "./MenuSheet";
 export * from "./Notice";
+export * from "./ProgressBar";
+export * from "./RefreshButton";
 export * from "./ShareButton";
 export * from "./Sheet";
 export * from "./Toasts";

@@ -1,13 +1,17 @@
 import { Picker } from "@react-native-picker/picker";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { RADIUS, space, TARGET, typography } from "../../constants";
 import { useTheme } from "../../hooks";
+import { Icon } from "../base";
 import { ButtonField } from "./ButtonField";
 import { Field, inputFrame, type FieldProps } from "./Field";
 
 export type Option<Value> = { value: Value; label: string };
+
+// The stock arrow gives way to the one that the other fields have. Android's is hidden by its colour.
+const noArrow = Platform.select<object>({ web: { appearance: "none" } });
 
 type SelectFieldProps<Value> = FieldProps & {
   options: Option<Value>[];
@@ -34,12 +38,13 @@ export function SelectField<Value extends string>({
       prompt={field.label}
       selectedValue={value ?? ""}
       onValueChange={(chosen) => onChange(chosen || null)}
-      dropdownIconColor={colors.accent}
+      dropdownIconColor={colors.input}
       itemStyle={{ color: colors.text }}
       style={
         !isWheel && {
+          ...noArrow,
           minHeight: TARGET,
-          paddingHorizontal: space.sm,
+          paddingHorizontal: space.md,
           borderWidth: 0,
           borderRadius: RADIUS,
           fontSize: typography.input.fontSize,
@@ -68,7 +73,23 @@ export function SelectField<Value extends string>({
     </ButtonField>
   ) : (
     <Field {...field}>
-      <View style={inputFrame(colors, field.error)}>{picker}</View>
+      <View style={inputFrame(colors, field.error)}>
+        {picker}
+        <View style={styles.arrow}>
+          <Icon name="chevron-down-outline" size={20} />
+        </View>
+      </View>
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  arrow: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    right: space.md,
+    justifyContent: "center",
+    pointerEvents: "none",
+  },
+});

@@ -7,6 +7,7 @@ export * from "./Field";
 export * from "./FormTextField";
 export * from "./HeaderSave";
 export * from "./MonthCalendar";
+export * from "./RadioChips";
 export * from "./SearchBox";
 export * from "./Segments";
 export * from "./SelectField";

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { space } from "../../constants";
 import { useTheme } from "../../hooks";
 import { Text } from "../base";
 import type { ShownMedia } from "./mediaSources";
@@ -55,7 +56,7 @@ export function MediaMosaic({ media }: MediaMosaicProps) {
             >
               {hidden > 0 && index === MOST_TILES - 1 && (
                 <View style={[styles.rest, { backgroundColor: colors.scrim }]}>
-                  <Text variant="title" color="onScrim">
+                  <Text variant="headline" color="onScrim">
                     +{hidden}
                   </Text>
                 </View>
@@ -71,9 +72,12 @@ export function MediaMosaic({ media }: MediaMosaicProps) {
 const styles = StyleSheet.create({
   mosaic: { flexDirection: "row", gap: GUTTER, width: "100%" },
   tile: { flex: 1 },
+  // In a corner, clear of a clip's own label.
   rest: {
-    ...StyleSheet.absoluteFillObject,
-    alignItems: "center",
-    justifyContent: "center",
+    position: "absolute",
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
   },
 });

@@ -1,12 +1,12 @@
 import { NavigationContext } from "@react-navigation/native";
 import { useContext, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { space } from "../../constants";
 import { useTheme } from "../../hooks";
 import type { Playback } from "../../platform/playback";
 import { IconButton, Text } from "../base";
-import { InlineError } from "../feedback";
+import { InlineError, ProgressBar } from "../feedback";
 import { Column, Row } from "../layout";
 import { clipTime } from "./clipTime";
 
@@ -20,9 +20,7 @@ export function PlayerBar({ kind, playback, durationS }: PlayerBarProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { playing, positionS, failed, toggle, pause } = playback;
-  const percent = durationS
-    ? Math.min(100, Math.round((100 * positionS) / durationS))
-    : 0;
+  const total = durationS ?? 0;
 
   // A screen stays mounted under the next one, and would play on.
   const screen = useContext(NavigationContext);
@@ -36,22 +34,18 @@ export function PlayerBar({ kind, playback, durationS }: PlayerBarProps) {
           label={t(`player.${playing ? "pause" : "play"}.${kind}`)}
           onPress={toggle}
         />
-        <View
+        <ProgressBar
           role="progressbar"
           aria-label={t("player.progress")}
           aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          style={[styles.track, { backgroundColor: colors.placeholder }]}
-        >
-          <View
-            style={{
-              flex: 1,
-              width: `${percent}%`,
-              backgroundColor: colors.accent,
-            }}
-          />
-        </View>
+          aria-valuemax={Math.round(total)}
+          aria-valuenow={Math.floor(positionS)}
+          done={positionS}
+          total={total}
+          height={space.xs}
+          track="placeholder"
+          style={styles.track}
+        />
         <Text color="label" style={styles.time}>
           {clipTime(Math.floor(positionS))}
           {durationS !== null && ` / ${clipTime(durationS)}`}
@@ -64,6 +58,6 @@ export function PlayerBar({ kind, playback, durationS }: PlayerBarProps) {
 
 const styles = StyleSheet.create({
   bar: { alignSelf: "stretch", padding: space.xs, paddingRight: space.md },
-  track: { flex: 1, height: space.xs },
+  track: { flex: 1 },
   time: { fontVariant: ["tabular-nums"] },
 });

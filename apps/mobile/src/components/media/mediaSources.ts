@@ -8,6 +8,11 @@ export type ShownMedia = Pick<
 > &
   Partial<NotebookMedia>;
 
+/** What stands for a record: its first photo, else its first clip. */
+export function coverOf(media: readonly ShownMedia[]): ShownMedia {
+  return media.find(({ kind }) => kind === "photo") ?? media[0];
+}
+
 /** `small` is for lines and grids, `row` for the feed, `full` for the detail page, and `zoom` keeps every pixel. */
 export type PhotoSize = "small" | "row" | "full" | "zoom";
 

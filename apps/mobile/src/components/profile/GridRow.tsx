@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { space } from "../../constants";
 import { useFormats, useTheme } from "../../hooks";
 import { Text } from "../base";
-import { MediaTile } from "../media";
-import { coverOf, RecordLink, RecordMarks } from "../records";
+import { coverOf, MediaTile } from "../media";
+import { RecordLink, RecordMarks } from "../records";
 
 const GUTTER = 2;
 
@@ -16,7 +16,7 @@ const GridTile = memo(function GridTile({ record }: GridTileProps) {
   const formats = useFormats();
   return (
     <RecordLink record={record} style={styles.cell}>
-      <MediaTile media={coverOf(record)} size="small" style={styles.tile}>
+      <MediaTile media={coverOf(record.media)} size="small" style={styles.tile}>
         <View style={styles.marks}>
           <RecordMarks record={record} />
         </View>

@@ -10,7 +10,6 @@ import {
   type OwnSearch,
   type Tally,
 } from "../../hooks/records/useOwnRecords";
-import { currentNotebook } from "../../store/notebook";
 import { Text } from "../base";
 import { Notice } from "../feedback";
 import { JoinedMissions } from "../missions";
@@ -23,6 +22,7 @@ import {
 import { UnsentLine, UnsentMenuHost, useUnsentRows } from "../sync";
 import { monthRows } from "./monthRows";
 import { OwnSearchBar } from "./OwnSearchBar";
+import { useNotebookRefresh } from "./useNotebookRefresh";
 
 const NO_SEARCH: OwnSearch = { text: "", filter: {} };
 const TILE_PT = 120;
@@ -38,7 +38,11 @@ export function MyRecords({ account }: MyRecordsProps) {
   const { t } = useTranslation();
   const [search, setSearch] = useState(NO_SEARCH);
   const [grid, setGrid] = useState(false);
-  const { total, missions, months, matches } = useOwnRecords(search);
+  const { total, missions, months, matches, draftsApart } = useOwnRecords(
+    search,
+    grid,
+  );
+  const refresh = useNotebookRefresh();
   const unsentRows = useUnsentRows(renderUnsent);
   const list = useRef<RowListHandle>(null);
   useScrollToTop(list);
@@ -47,8 +51,8 @@ export function MyRecords({ account }: MyRecordsProps) {
   const columns = grid ? Math.round(width / TILE_PT) : 1;
   const searching = matches !== null;
   const rows = useMemo(
-    () => (searching ? [] : unsentRows).concat(monthRows(months, columns)),
-    [searching, unsentRows, months, columns],
+    () => (draftsApart ? unsentRows : []).concat(monthRows(months, columns)),
+    [draftsApart, unsentRows, months, columns],
   );
 
   function tallyFacts({ records, species }: Tally): string[] {
@@ -81,7 +85,7 @@ export function MyRecords({ account }: MyRecordsProps) {
   const empty = searching ? (
     <Notice
       icon="search-outline"
-      message={t("records.noMatches")}
+      message={t("explore.noMatches")}
       action={{
         label: t("records.clearFilters"),
         onPress: () => setSearch(NO_SEARCH),
@@ -99,9 +103,8 @@ export function MyRecords({ account }: MyRecordsProps) {
         bottomInset={FAB_CLEARANCE}
         ListHeaderComponent={header}
         ListFooterComponent={rows.length === 0 ? empty : null}
-        // The strip shows the run, which can last minutes.
-        refreshing={false}
-        onRefresh={() => currentNotebook()?.syncNow()}
+        refreshing={refresh.busy}
+        onRefresh={refresh.run}
       />
     </UnsentMenuHost>
   );

@@ -1,1 +1,2 @@
 export * from "./MyRecords";
+export * from "./ProfileActions";

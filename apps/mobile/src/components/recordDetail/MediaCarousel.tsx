@@ -9,9 +9,7 @@ import {
 import { space } from "../../constants";
 import { useTheme } from "../../hooks";
 import { Touchable } from "../base";
-import { MediaTile, type ShownMedia } from "../media";
-import { Clip } from "./Clip";
-import { FullPhoto } from "./FullPhoto";
+import { Clip, FullPhoto, MediaTile, type ShownMedia } from "../media";
 import { PhotoViewer } from "./PhotoViewer";
 
 const THUMBNAIL = 52;

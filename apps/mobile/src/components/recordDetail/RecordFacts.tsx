@@ -1,8 +1,3 @@
-import {
-  formatOffset,
-  KOREA_OFFSET_MINUTES,
-  offsetMinutesOf,
-} from "@deulpan/domain";
 import { useTranslation } from "react-i18next";
 import { useFormats } from "../../hooks";
 import type { ShownRecord } from "../../store/ownRecords";
@@ -26,11 +21,9 @@ export function RecordFacts({ record, isOwner }: RecordFactsProps) {
   const { t } = useTranslation();
   const formats = useFormats();
   const { weather, accuracyM, observedAt } = record;
-  const offset = offsetMinutesOf(observedAt);
   const coordinates = [
-    `${record.lat.toFixed(5)}, ${record.lng.toFixed(5)}`,
-    accuracyM !== null &&
-      t("recordDetail.accuracy", { metres: Math.ceil(accuracyM) }),
+    formats.degrees(record),
+    accuracyM !== null && formats.accuracy(accuracyM),
   ];
   const weatherParts = weather && [
     t(`terms.weather.${weather.condition}`),
@@ -58,11 +51,7 @@ export function RecordFacts({ record, isOwner }: RecordFactsProps) {
       <DetailLine
         label={t("terms.field.observedAt")}
         value={formats.observedTime(observedAt)}
-      >
-        {offset !== KOREA_OFFSET_MINUTES && (
-          <Aside>{`UTC${formatOffset(offset)}`}</Aside>
-        )}
-      </DetailLine>
+      />
       <DetailLine
         label={t("terms.field.weather")}
         value={

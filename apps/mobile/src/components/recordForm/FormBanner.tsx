@@ -1,19 +1,19 @@
-import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { space, TARGET } from "../../constants";
 import { useTheme } from "../../hooks";
-import { Text } from "../base";
+import { Text, Touchable } from "../base";
 import { Row } from "../layout";
 
 type FormBannerProps = {
   message: string;
   failed?: boolean;
-  children?: ReactNode;
+  action?: { label: string; onPress: () => void };
 };
 
 /** A line above the form about the form as a whole: yellow, as for all that is unsent, or red. */
-export function FormBanner({ message, failed, children }: FormBannerProps) {
+export function FormBanner({ message, failed, action }: FormBannerProps) {
   const { colors } = useTheme();
+  const ink = failed ? "onAccent" : "onBand";
   return (
     <Row
       style={[
@@ -21,19 +21,22 @@ export function FormBanner({ message, failed, children }: FormBannerProps) {
         { backgroundColor: failed ? colors.error : colors.unsentBand },
       ]}
     >
-      <Text
-        role="alert"
-        color={failed ? "onAccent" : "onBand"}
-        style={styles.message}
-      >
+      <Text role="alert" color={ink} style={styles.message}>
         {message}
       </Text>
-      {children}
+      {action && (
+        <Touchable {...action}>
+          <Text variant="strong" color={ink} style={styles.action}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   banner: { minHeight: TARGET, paddingHorizontal: space.md },
+  action: { textDecorationLine: "underline" },
   message: { flex: 1, paddingVertical: space.sm },
 });

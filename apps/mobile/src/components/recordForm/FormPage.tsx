@@ -15,13 +15,14 @@ import { useReveal } from "../../hooks/recordForm/useReveal";
 import { useSaveRecord } from "../../hooks/recordForm/useSaveRecord";
 import { useShownMedia } from "../../hooks/recordForm/useShownMedia";
 import type { FormValues } from "../../store/recordForm";
-import { Button, Text, Touchable } from "../base";
+import { Button } from "../base";
 import { ConfirmSheet } from "../feedback";
 import { FormTextField } from "../forms";
 import { Column, ScrollPage } from "../layout";
 import { MissionTagField } from "../missions";
 import { deliveryText, reasonText } from "../sync";
 import { FormBanner } from "./FormBanner";
+import { FormFooter } from "./FormFooter";
 import { FormHeader } from "./FormHeader";
 import { MediaField } from "./MediaField";
 import { GroupField, HabitatField, SpeciesField } from "./OrganismFields";
@@ -95,20 +96,13 @@ export function FormPage({
             />
           )}
           {restored && (
-            <FormBanner message={t("recordForm.restored")}>
-              <Touchable
-                label={t("recordForm.startOver")}
-                onPress={() => setDiscarding("startOver")}
-              >
-                <Text
-                  variant="strong"
-                  color="onBand"
-                  style={{ textDecorationLine: "underline" }}
-                >
-                  {t("recordForm.startOver")}
-                </Text>
-              </Touchable>
-            </FormBanner>
+            <FormBanner
+              message={t("recordForm.restored")}
+              action={{
+                label: t("recordForm.startOver"),
+                onPress: () => setDiscarding("startOver"),
+              }}
+            />
           )}
           <Column padded gap="lg">
             <View ref={anchor("media")} collapsable={false}>
@@ -160,26 +154,26 @@ export function FormPage({
               onChange={(chosen) => changeValues(form, { missions: chosen })}
             />
             <VisibilityField />
-            <Column gap="sm">
-              {!record && (
-                <Button
-                  kind="outlined"
-                  label={t("recordForm.saveAndNext")}
-                  disabled={attaching || save.busy}
-                  onPress={() => save.run(onSavedForNext)}
-                />
-              )}
-              <Button
-                danger
-                kind="plain"
-                label={t("common.discard")}
-                disabled={attaching}
-                onPress={() => setDiscarding("leave")}
-              />
-            </Column>
+            <Button
+              danger
+              kind="plain"
+              label={t("common.discard")}
+              disabled={attaching}
+              onPress={() => setDiscarding("leave")}
+            />
           </Column>
         </View>
       </ScrollPage>
+      {!record && (
+        <FormFooter>
+          <Button
+            kind="outlined"
+            label={t("recordForm.saveAndNext")}
+            disabled={attaching || save.busy}
+            onPress={() => save.run(onSavedForNext)}
+          />
+        </FormFooter>
+      )}
       {discarding && (
         <ConfirmSheet
           title={t(record ? "common.discardTitle" : "recordForm.discardTitle")}

@@ -43,14 +43,14 @@ export function PlaceField() {
   }
 
   const regionCode = spot && regionAt(spot);
-  const degrees = spot && `${spot.lat.toFixed(5)}, ${spot.lng.toFixed(5)}`;
+  const degrees = spot && formats.degrees(spot);
 
   function hint(): string {
     if (!spot) return t(`recordForm.place.${denied ? "denied" : placeSource}`);
     const { accuracyM } = spot;
     return [
       !editing && t(`recordForm.place.${placeSource}`),
-      accuracyM !== null && `±${formats.number(Math.round(accuracyM))} m`,
+      accuracyM !== null && formats.accuracy(accuracyM),
       regionCode && degrees,
     ]
       .filter(Boolean)

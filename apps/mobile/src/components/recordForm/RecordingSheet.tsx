@@ -1,11 +1,10 @@
 import { limits } from "@deulpan/domain";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { space } from "../../constants";
-import { useTheme } from "../../hooks";
 import type { RecordingProgress } from "../../platform/playback";
 import { Button, Icon, Text } from "../base";
-import { Sheet } from "../feedback";
+import { ProgressBar, Sheet } from "../feedback";
 import { Column, Row } from "../layout";
 import { clipTime } from "../media";
 
@@ -17,7 +16,6 @@ export function RecordingSheet({
   onStop,
 }: RecordingSheetProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   return (
     <Sheet title={t("recordForm.recording")} onClose={onStop}>
       <Column padded gap="lg">
@@ -29,18 +27,15 @@ export function RecordingSheet({
           </Text>
         </Row>
         {loudness !== null && (
-          <View aria-hidden style={{ backgroundColor: colors.placeholder }}>
-            <View
-              style={{
-                height: space.sm,
-                width: `${100 * loudness}%`,
-                backgroundColor: colors.accent,
-              }}
-            />
-          </View>
+          <ProgressBar
+            done={loudness}
+            total={1}
+            height={space.sm}
+            track="placeholder"
+          />
         )}
         <Button
-          icon="stop-outline"
+          icon="stop-circle-outline"
           label={t("recordForm.stopRecording")}
           onPress={onStop}
         />

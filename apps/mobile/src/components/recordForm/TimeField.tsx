@@ -1,7 +1,6 @@
 import {
   atOffset,
   formatOffset,
-  KOREA_OFFSET_MINUTES,
   localDateOf,
   offsetMinutesOf,
   wallClockOf,
@@ -45,8 +44,6 @@ export function TimeField() {
     hour: clock.format("HH"),
     minute: clock.format("mm"),
   };
-  const zone =
-    offset === KOREA_OFFSET_MINUTES ? "" : ` (UTC${formatOffset(offset)})`;
 
   function change(part: keyof typeof shown, value: string | null): void {
     if (value === null) return;
@@ -67,7 +64,7 @@ export function TimeField() {
     <ButtonField
       label={t("terms.field.observedAt")}
       icon="calendar-outline"
-      value={formats.observedTime(observedAt) + zone}
+      value={formats.observedTime(observedAt)}
       hint={hint()}
       error={useFormError("time")}
       onPress={() => setUnfolded(!unfolded)}

@@ -5,8 +5,7 @@ import {
   useFormValue,
   useRecordForm,
 } from "../../hooks/recordForm/useFormValues";
-import { Chip, Field } from "../forms";
-import { Row } from "../layout";
+import { Field, RadioChips } from "../forms";
 
 export function VisibilityField() {
   const { t } = useTranslation();
@@ -17,17 +16,15 @@ export function VisibilityField() {
       label={t("terms.field.visibility")}
       hint={t(`recordForm.visibility.${chosen}`)}
     >
-      <Row role="radiogroup" aria-label={t("terms.field.visibility")}>
-        {visibilities.map((visibility) => (
-          <Chip
-            key={visibility}
-            role="radio"
-            text={t(`terms.visibility.${visibility}`)}
-            on={visibility === chosen}
-            onPress={() => changeValues(form, { visibility })}
-          />
-        ))}
-      </Row>
+      <RadioChips
+        label={t("terms.field.visibility")}
+        options={visibilities.map((value) => ({
+          value,
+          label: t(`terms.visibility.${value}`),
+        }))}
+        value={chosen}
+        onChange={(visibility) => changeValues(form, { visibility })}
+      />
     </Field>
   );
 }

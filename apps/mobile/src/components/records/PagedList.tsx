@@ -15,7 +15,7 @@ import { FailureNotice, LoadingNotice, showToast } from "../feedback";
 import { RowList, type ListRow, type RowListHandle } from "./RowList";
 import { StaleNotice } from "./StaleNotice";
 
-export type PagedListHandle = { scrollToTop(): void; refresh(): void };
+export type PagedListHandle = { scrollToTop(): void; refresh(): Promise<void> };
 
 type PagedListProps = {
   rows: ListRow[];

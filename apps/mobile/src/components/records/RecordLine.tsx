@@ -6,7 +6,7 @@ import { useFormats, useTheme } from "../../hooks";
 import type { ShownRecord } from "../../store/ownRecords";
 import { Text } from "../base";
 import { Column, Row } from "../layout";
-import { MediaTile } from "../media";
+import { coverOf, MediaTile } from "../media";
 import { RecordLink } from "./RecordLink";
 import { RecordMarks } from "./RecordMarks";
 import { SpeciesHeadline } from "./SpeciesHeadline";
@@ -36,7 +36,7 @@ export const RecordLine = memo(function RecordLine({
       <Row gap="xs">
         <RecordLink record={record} style={styles.link}>
           <MediaTile
-            media={coverOf(record)}
+            media={coverOf(record.media)}
             size="small"
             style={styles.thumbnail}
           />
@@ -64,11 +64,6 @@ export const RecordLine = memo(function RecordLine({
     </View>
   );
 });
-
-/** The first photo, else the first clip. */
-export function coverOf({ media }: ShownRecord) {
-  return media.find(({ kind }) => kind === "photo") ?? media[0];
-}
 
 const styles = StyleSheet.create({
   line: { borderBottomWidth: 1 },

@@ -1,9 +1,9 @@
 import type { RecordFilter, RecordSort } from "@deulpan/domain";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useRecordPages } from "../../hooks/records/useRecordPages";
 import type { ShownRecord } from "../../store/ownRecords";
-import { PagedList } from "./PagedList";
+import { PagedList, type PagedListHandle } from "./PagedList";
 import { RecordLine } from "./RecordLine";
 
 type RecordQueryListProps = {
@@ -14,8 +14,9 @@ type RecordQueryListProps = {
   empty: ReactElement;
   /** A control at the right of each row. */
   rowAction?: (record: ShownRecord) => ReactNode;
-  /** Told of a pull to refresh. */
+  /** Told when the reader asks for a refresh. */
   onRefresh?: () => void;
+  ref?: Ref<PagedListHandle>;
 };
 
 /** The public records that match a filter. Offline, it shows those of them that were seen before. */

@@ -8,4 +8,5 @@ export * from "./RecordQueryList";
 export * from "./RowList";
 export * from "./SpeciesHeadline";
 export * from "./StaleNotice";
+export * from "./useHeaderRefresh";
 export * from "./useOpenObserver";

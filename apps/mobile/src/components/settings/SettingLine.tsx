@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { TARGET } from "../../constants";
 import { Text } from "../base";
-import { Chip, type Option } from "../forms";
+import { RadioChips, type RadioChipsProps } from "../forms";
 import { Row } from "../layout";
 
 type SettingLineProps = { label: string; children: ReactNode };
@@ -22,32 +22,12 @@ export function SettingLine({ label, children }: SettingLineProps) {
   );
 }
 
-type ChoiceLineProps<Value> = {
-  label: string;
-  options: Option<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
-};
-
-export function ChoiceLine<Value extends string>({
-  label,
-  options,
-  value,
-  onChange,
-}: ChoiceLineProps<Value>) {
+export function ChoiceLine<Value extends string>(
+  choice: RadioChipsProps<Value>,
+) {
   return (
-    <SettingLine label={label}>
-      <Row role="radiogroup" aria-label={label} gap="xs">
-        {options.map((option) => (
-          <Chip
-            key={option.value}
-            role="radio"
-            text={option.label}
-            on={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </Row>
+    <SettingLine label={choice.label}>
+      <RadioChips {...choice} />
     </SettingLine>
   );
 }

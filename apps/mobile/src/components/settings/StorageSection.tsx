@@ -1,21 +1,20 @@
+import type { StorageUsed } from "@deulpan/sync";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAction, useAppSelector, useFormats } from "../../hooks";
-import {
-  clearStorage,
-  measureStorage,
-  type StorageUse,
-} from "../../store/storageUse";
+import { clearStorage, measureStorage } from "../../store/storageUse";
 import { Button, Text } from "../base";
 import { InlineError, showToast } from "../feedback";
 import { Section } from "../layout";
 import { SettingLine } from "./SettingLine";
 
+const kinds = ["unsentBytes", "thumbnailBytes", "clearableBytes"] as const;
+
 export function StorageSection() {
   const { t } = useTranslation();
   const formats = useFormats();
   const unsentCount = useAppSelector((state) => state.notebook.unsentCount);
-  const [use, setUse] = useState<StorageUse | null>(null);
+  const [use, setUse] = useState<StorageUsed | null>(null);
   const clear = useAction(async () => {
     await clearStorage();
     setUse(await measureStorage());
@@ -28,7 +27,7 @@ export function StorageSection() {
 
   return (
     <Section title={t("settings.storage")}>
-      {(["unsentBytes", "clearableBytes"] as const).map((kind) => (
+      {kinds.map((kind) => (
         <SettingLine key={kind} label={t(`settings.${kind}`)}>
           <Text variant="input" color="label">
             {use ? formats.megabytes(use[kind]) : "…"}

@@ -5,9 +5,8 @@ import { space } from "../../constants";
 import { useAppNavigation, useAppSelector, useFormats } from "../../hooks";
 import { currentNotebook } from "../../store/notebook";
 import { Button, Icon, Text, type IconName } from "../base";
-import { showToast } from "../feedback";
+import { ProgressBar, showToast } from "../feedback";
 import { Column, Row } from "../layout";
-import { ProgressBar } from "./ProgressBar";
 import { deliveryText } from "./syncTexts";
 
 const icons: Record<Delivery["stage"], IconName> = {
@@ -38,6 +37,7 @@ export function DeliveryLine({ id }: DeliveryLineProps) {
 
   const { stage } = delivery;
   const failed = stage === "retrying" || stage === "refused";
+  const sending = stage === "sending" ? delivery : null;
   const color = failed ? "error" : "label";
   const retryButton = (
     <Button kind="plain" label={t("common.retry")} onPress={retry} />
@@ -62,8 +62,8 @@ export function DeliveryLine({ id }: DeliveryLineProps) {
         </Row>
       )}
       <ProgressBar
-        {...(stage === "sending" ? delivery : { sentBytes: 0, totalBytes: 0 })}
-        color="accent"
+        done={sending?.sentBytes ?? 0}
+        total={sending?.totalBytes ?? 0}
       />
     </Column>
   );

@@ -17,7 +17,7 @@ import {
   useTheme,
 } from "../../hooks";
 import { Text, Touchable } from "../base";
-import { ProgressBar } from "./ProgressBar";
+import { ProgressBar } from "../feedback";
 import { activityText } from "./syncTexts";
 
 // A guest has no notebook, and an expired session shows before anything waits on it.
@@ -102,9 +102,12 @@ export function StatusStrip() {
         line
       )}
       {activity.stage === "sending" && (
-        <View style={styles.progress}>
-          <ProgressBar {...activity} color="onStrip" />
-        </View>
+        <ProgressBar
+          done={activity.sentBytes}
+          total={activity.totalBytes}
+          color="onStrip"
+          style={styles.progress}
+        />
       )}
     </View>
   );

@@ -11,9 +11,11 @@ import { UnsentMenuButton } from "./UnsentMenu";
 
 const SHOWN_WHILE_FOLDED = 3;
 
-export type UnsentRowProps = { record: NotebookRecord };
+type UnsentLineProps = { record: NotebookRecord };
 
-export const UnsentLine = memo(function UnsentLine({ record }: UnsentRowProps) {
+export const UnsentLine = memo(function UnsentLine({
+  record,
+}: UnsentLineProps) {
   return (
     <RecordLine record={record} action={<UnsentMenuButton id={record.id} />}>
       <DeliveryLine id={record.id} />

@@ -5,7 +5,7 @@ import { useFormValue } from "./useFormValues";
 
 type FormMedia = Attachment | NotebookMedia;
 
-type ShownMedia = {
+type FormMediaState = {
   media: FormMedia[];
   /** Items that are neither on the server nor, any longer, on the phone. */
   vanishedIds: string[];
@@ -24,7 +24,7 @@ async function findVanished(media: FormMedia[]): Promise<string[]> {
 }
 
 /** The form's media in order, each with what is needed to draw it. */
-export function useShownMedia(record?: NotebookRecord): ShownMedia {
+export function useShownMedia(record?: NotebookRecord): FormMediaState {
   const chosen = useFormValue("media");
   const held = record?.media;
   const media = useMemo(

@@ -19,7 +19,7 @@ function tally(records: readonly NotebookRecord[]): Tally {
 }
 
 /** The notebook by month, narrowed by a search. It reads only the phone. */
-export function useOwnRecords(search: OwnSearch) {
+export function useOwnRecords(search: OwnSearch, grid: boolean) {
   const records = useAppSelector(selectOwnRecords);
   // Typing is drawn first, and the list follows.
   const { text, filter } = useDeferredValue(search);
@@ -33,14 +33,18 @@ export function useOwnRecords(search: OwnSearch) {
   }, [records]);
 
   const found = useMemo(() => {
-    if (text.trim() === "" && conditionsOf(filter).length === 0) {
-      // Drafts have their own band until a search hides it.
-      const sent = records.filter(({ onServer }) => onServer);
-      return { months: groupByMonth(sent), matches: null };
-    }
-    const matches = searchRecords(records, text, filter);
-    return { months: groupByMonth(matches), matches: tally(matches) };
-  }, [records, text, filter]);
+    const searching = text.trim() !== "" || conditionsOf(filter).length > 0;
+    // Drafts have their own band in the plain list. A search and the grid show them among the rest.
+    const draftsApart = !searching && !grid;
+    const matches = searching ? searchRecords(records, text, filter) : records;
+    return {
+      draftsApart,
+      months: groupByMonth(
+        draftsApart ? matches.filter(({ onServer }) => onServer) : matches,
+      ),
+      matches: searching ? tally(matches) : null,
+    };
+  }, [records, text, filter, grid]);
 
   return { ...whole, ...found };
 }

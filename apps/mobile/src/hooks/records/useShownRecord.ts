@@ -1,9 +1,9 @@
 import type { NotebookRecord } from "@deulpan/sync";
 import { useMemo } from "react";
 import { selectOwnById, type ShownRecord } from "../../store/ownRecords";
-import { isGone, useRecordQuery } from "../../store/recordEndpoints";
+import { useRecordQuery } from "../../store/recordEndpoints";
 import { findSeen, isUnexpired } from "../../store/seenRecords";
-import { failureOf } from "../../store/serverApi";
+import { isGone } from "../../store/serverApi";
 import { useAppSelector } from "../useAppStore";
 
 // A private record's media addresses are signed, and last a day at least.
@@ -42,7 +42,7 @@ export function useShownRecord(id: string): RecordReading {
   }, [kept, currentData]);
 
   const seen = cached && isUnexpired(cached) ? cached : undefined;
-  const withdrawn = removed || isGone(failureOf(error));
+  const withdrawn = removed || isGone(error);
   return {
     record: own ?? (withdrawn ? undefined : (seen?.record ?? currentData)),
     own,

@@ -13,7 +13,6 @@ const en = {
   idStatus: "Identification",
   noWeather: "Not recorded",
   sample: "Sample reading, not measured",
-  accuracy: "±{{metres, number}} m",
   obscuredForOthers:
     "To protect this species, its place is shown only to within about 20\u00a0km.",
   obscuredForOwner:
@@ -39,7 +38,6 @@ const ko: typeof en = {
   idStatus: "동정",
   noWeather: "기록하지 않음",
   sample: "실제 관측값이 아닌 예시입니다",
-  accuracy: "±{{metres, number}} m",
   obscuredForOthers: "보호종이어서 위치를 약 20\u00a0km 범위로만 보여 줍니다.",
   obscuredForOwner:
     "보호종이어서 다른 사람에게는 위치를 약 20\u00a0km 범위로만 보여 줍니다.",

@@ -80,6 +80,13 @@ test("records are grouped by local month, with drafts and private ones marked in
   }
 });
 
+test("the list keeps drafts under their own band, and the grid shows them in their month", async () => {
+  await openNotebookOffline();
+  expect(screen.queryByText("May 2026 · 1 record")).toBeNull();
+  await press("Show as a photo grid");
+  expect(await screen.findByText("May 2026 · 1 record")).toBeOnTheScreen();
+});
+
 test("search and filters work offline, drafts included, and say when nothing matches", async () => {
   await openNotebookOffline();
   await search("willow");

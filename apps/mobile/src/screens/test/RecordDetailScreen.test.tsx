@@ -46,8 +46,7 @@ test("another's record shows its facts on its own clock, with no way to change i
   });
   await openRecord();
   expectTexts(
-    "1 May 2026, 06:30",
-    "UTC-07:00",
+    "1 May 2026, 06:30 (UTC-07:00)",
     "1,200",
     "Forest",
     "Clear, 20 °C",

@@ -3,6 +3,8 @@ import { disk, gps, microphone, picker, radio } from "../../../test/phone";
 import { photoShot } from "../../../test/shots";
 import { files } from "../../platform/files";
 import { api } from "../../store/api";
+import { serverApi } from "../../store/serverApi";
+import { store } from "../../store/store";
 import {
   attach,
   choose,
@@ -18,6 +20,7 @@ import {
   save,
   SEOUL,
   settle,
+  synced,
   type,
   runSignedInApp,
 } from "./formDriver";
@@ -85,6 +88,38 @@ describe("saving", () => {
     expect(
       ownRecords().find(({ taxonGroup }) => taxonGroup === "plant"),
     ).toMatchObject({ habitat: "wetland", note: "" });
+  });
+
+  test("and next keeps the missions, for each later find that fits them", async () => {
+    const mission = await api.missions.create({
+      title: "Birds",
+      taxonGroups: ["bird"],
+      startDate: "2020-01-01",
+    });
+    await act(
+      async () =>
+        void store.dispatch(serverApi.util.invalidateTags(["Missions"])),
+    );
+    await openForm();
+    await fillMinimum();
+    await press("Birds");
+    for (const group of ["plant", "bird"]) {
+      await press("Save and next");
+      await screen.findByLabelText("Take a photo");
+      await attach("Camera", await photoShot());
+      await choose("Taxon group", group);
+    }
+    await save();
+    await synced();
+    expect(
+      ownRecords()
+        .map(({ taxonGroup, missionIds }) => [taxonGroup, missionIds])
+        .sort(),
+    ).toEqual([
+      ["bird", [mission.id]],
+      ["bird", [mission.id]],
+      ["plant", []],
+    ]);
   });
 
   test("a species sets its group, and another group clears it", async () => {

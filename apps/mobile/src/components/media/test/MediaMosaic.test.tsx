@@ -1,5 +1,7 @@
 import { buildMedia } from "@deulpan/domain/fixtures";
 import { render, screen } from "@testing-library/react-native";
+import { disk } from "../../../../test/phone";
+import { files } from "../../../platform/files";
 import { MediaMosaic } from "../MediaMosaic";
 
 test.each([
@@ -27,4 +29,18 @@ test("clips show their kind and length, and load nothing", () => {
   expect(screen.getByText("Video 0:42")).toBeOnTheScreen();
   expect(screen.getByText("Sound 1:05")).toBeOnTheScreen();
   expect(screen.queryByTestId("photo")).toBeNull();
+});
+
+test("a video on the phone shows its first frame, and one whose file is gone does without", async () => {
+  await files.keep(
+    disk.write("file:///clip.mp4", new Uint8Array(8)),
+    "kept.mp4",
+  );
+  const videos = ["gone.mp4", "kept.mp4"].map((fileName) => ({
+    ...buildMedia({ kind: "video", durationS: 42 }),
+    fileName,
+  }));
+  render(<MediaMosaic media={videos} />);
+  expect(await screen.findAllByTestId("video-still")).toHaveLength(1);
+  expect(screen.getAllByText("Video 0:42")).toHaveLength(2);
 });

@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Photo, type ShownMedia } from "../media";
+import type { ShownMedia } from "./mediaSources";
 import { NotCached } from "./NotCached";
+import { Photo } from "./Photo";
 
 type FullPhotoProps = { media: ShownMedia };
 

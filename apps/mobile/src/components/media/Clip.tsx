@@ -4,8 +4,12 @@ import { useFileUri } from "../../platform/fileUri";
 import { api } from "../../store/api";
 import { Icon } from "../base";
 import { Column, Row } from "../layout";
-import { MediaTile, SoundPlayer, VideoPlayer, type ShownMedia } from "../media";
+import { SOUND_ICON } from "./ClipCover";
+import type { ShownMedia } from "./mediaSources";
+import { MediaTile } from "./MediaTile";
 import { NotCached } from "./NotCached";
+import { SoundPlayer } from "./SoundPlayer";
+import { VideoPlayer } from "./VideoPlayer";
 
 type ClipProps = { media: ShownMedia };
 
@@ -25,7 +29,7 @@ export function Clip({ media }: ClipProps) {
         gap="xs"
         style={{ backgroundColor: colors.header, paddingLeft: space.md }}
       >
-        <Icon name="musical-notes-outline" color="label" />
+        <Icon name={SOUND_ICON} color="label" />
         <Column fill>
           <SoundPlayer uri={uri} durationS={durationS} />
         </Column>

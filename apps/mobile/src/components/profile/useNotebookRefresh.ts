@@ -1,0 +1,19 @@
+import { useTranslation } from "react-i18next";
+import { useAction, useAppDispatch } from "../../hooks";
+import { refreshAccount } from "../../store/account";
+import { currentNotebook } from "../../store/notebook";
+import { serverApi } from "../../store/serverApi";
+import { showToast } from "../feedback";
+
+/** Busy until the server first answers. From then on the strip shows the run, which can last minutes. */
+export function useNotebookRefresh() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  return useAction(async () => {
+    void currentNotebook()?.syncNow();
+    dispatch(serverApi.util.invalidateTags(["Missions"]));
+    await refreshAccount().catch(() =>
+      showToast(t("common.cannotConnect"), "error"),
+    );
+  });
+}
