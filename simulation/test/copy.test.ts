@@ -1,4 +1,5 @@
 import { buildObservation } from "@deulpan/domain/fixtures";
+import { addRecords } from "../../apps/server/src/observations/test/setup";
 import {
   faults,
   idsOf,
@@ -45,38 +46,59 @@ test("a new phone fills itself, follows the other phone, and shows it all offlin
   );
 });
 
-describe("a download of 250 records", () => {
-  let account;
-  beforeAll(async () => {
-    account = await server.addAccount();
-    await recordElsewhere(account, 250);
-  });
+// Through the server's own write path, but in one transaction and with no files.
+async function accountWith(count) {
+  const account = await server.addAccount();
+  const ids = await addRecords(
+    server,
+    account.person.id,
+    Array(count).fill({}),
+  );
+  return { account, ids };
+}
 
-  async function stoppedAfter200() {
-    const phone = await startPhone(server, { account });
+async function phoneWithoutThumbnails(account) {
+  const phone = await startPhone(server, { account });
+  phone.files.download = async (_, name) =>
+    void phone.disk.set(name, new Uint8Array(1));
+  return phone;
+}
+
+describe("a download of 5,000 own records that stops after 200", () => {
+  let account, ids;
+  beforeAll(async () => {
+    ({ account, ids } = await accountWith(5000));
+  }, 300_000);
+
+  test.each([
+    ["by itself", (phone) => phone.clock.advance(MINUTE)],
+    ["after a kill", (phone) => phone.restart()],
+  ])("resumes %s, and nothing is deleted", async (_, resume) => {
+    const phone = await phoneWithoutThumbnails(account);
     phone.on(CHANGES, (_, pass) => pass(), 2);
     phone.on(CHANGES, faults.unreachable, Infinity);
     await phone.goOnline();
     expect(phone.shown().records).toHaveLength(200);
+
     phone.mendLink();
     phone.requests.length = 0;
-    return phone;
-  }
+    await resume(phone);
+    const counts = new Set([phone.shown().records.length]);
+    phone.notebook.subscribe(() => counts.add(phone.shown().records.length));
+    await until(() => counts.has(5000));
+    await phone.notebook.close();
 
-  test("that stops after 200 goes on by itself", async () => {
-    const phone = await stoppedAfter200();
-    phone.clock.advance(MINUTE);
-    await until(() => phone.shown().records.length === 250);
-    expect(cursorsAsked(phone)).toEqual([expect.any(String)]);
+    expect(Math.min(...counts)).toBe(200);
+    expect(cursorsAsked(phone)).toHaveLength(48);
+    expect(idsOf(phone.shown().records).sort()).toEqual(ids.toSorted());
+    expect((await account.elsewhere.me.get()).recordCount).toBe(5000);
   });
+});
 
-  test("that is killed after 200 resumes, and deletes nothing", async () => {
-    const phone = await stoppedAfter200();
-    await phone.restart();
-    expect(phone.shown().records).toHaveLength(200);
-    await phone.notebook.syncDue();
-    expect(phone.shown().records).toHaveLength(250);
-    expect(cursorsAsked(phone)).not.toContain(undefined);
+describe("a copy of 250 records", () => {
+  let account;
+  beforeAll(async () => {
+    ({ account } = await accountWith(250));
   });
 
   test.each([
@@ -101,7 +123,7 @@ describe("a download of 250 records", () => {
       (values, keys) => values.set(keys[0], '{"writer":"tab","records":[]}'),
     ],
   ])("is fetched again after %s", async (_, readable, spoil) => {
-    const phone = await startPhone(server, { account });
+    const phone = await phoneWithoutThumbnails(account);
     await phone.goOnline();
     phone.goOffline();
     spoil(phone.values, phone.keys("copy"));
@@ -159,6 +181,24 @@ test("a thumbnail that hangs is given up, and tried again later", async () => {
   await run;
   await phone.wait(MINUTE);
   expect(phone.record(id).media[0].thumbFileName).not.toBeNull();
+});
+
+test("the owner's new name and photo show on synced records and drafts, and nobody else's do", async () => {
+  const phone = await startPhone(server);
+  await phone.saveSynced();
+  await phone.save();
+  const owners = () => phone.shown().records.map(({ owner }) => owner);
+  const before = owners();
+  const renamed = {
+    ...phone.account.person,
+    displayName: "들꽃",
+    avatarUrl: "/media/new",
+  };
+
+  phone.notebook.setOwner({ ...renamed, id: "another" });
+  expect(owners()).toEqual(before);
+  phone.notebook.setOwner(renamed);
+  expect(owners()).toEqual([renamed, renamed]);
 });
 
 test("another observer's record is never taken into the notebook", async () => {

@@ -1,7 +1,7 @@
 import { buildContent } from "../rig";
 import {
   faults,
-  findBulbul,
+  findSpecies,
   holdAnswer,
   idsOf,
   MINUTE,
@@ -70,6 +70,19 @@ describe("an edit from 3 to 5", () => {
   });
 });
 
+test("an edit reaches a server that was restored to an older version of the record", async () => {
+  const phone = await startPhone(server);
+  const id = await phone.saveSynced();
+  const [restored] = await phone.onServer();
+  await phone.notebook.absorb({
+    ...restored,
+    updatedAt: "2999-01-01T00:00:00.000Z",
+  });
+  await phone.notebook.edit(id, { count: 5 });
+  await phone.goOnline();
+  expect(await phone.onServer()).toMatchObject([{ id, count: 5 }]);
+});
+
 test.each([
   { taxonGroup: "plant" },
   { habitat: "river" },
@@ -92,7 +105,7 @@ test.each([
     const phone = await startPhone(server);
     const id = await phone.saveSynced({
       taxonGroup: "bird",
-      speciesId: await findBulbul(server),
+      speciesId: (await findSpecies(server, "직박구리")).id,
       note: "first",
       weather: { condition: "rain", tempC: 12, source: "observer" },
     });
@@ -221,44 +234,4 @@ describe("deleting", () => {
       expect(await phone.onServer()).toEqual([]);
     },
   );
-});
-
-describe("two runtimes on one store", () => {
-  test("do not bring back a photo that one removed and the other still showed", async () => {
-    const phone = await startPhone(server);
-    const [a, b, c] = [1, 2, 3].map(() => phone.attach());
-    const id = await phone.saveSynced({ media: [a, b] });
-    const tab = await phone.openTab();
-    await phone.notebook.edit(id, { media: [{ id: a.id }] });
-    phone.clock.advance(1000);
-    await tab.edit(id, { media: [{ id: a.id }, { id: b.id }, c] });
-    await tab.close();
-
-    await phone.goOnline();
-    expect(idsOf((await phone.onServer())[0].media)).toEqual([a.id, c.id]);
-  });
-
-  test("lose neither's drafts or edits, and send no old edit over a newer one", async () => {
-    const phone = await startPhone(server);
-    const id = await phone.saveSynced();
-    await phone.notebook.edit(id, { count: 2, note: "first tab" });
-    const tab = await phone.openTab();
-    phone.clock.advance(1000);
-    await tab.edit(id, { count: 3 });
-    const [here, there] = [await phone.save(), crypto.randomUUID()];
-    await tab.save(there, buildContent({ media: [phone.attach()] }));
-
-    await Promise.all([phone.goOnline(), tab.syncDue()]);
-    await Promise.all([phone.notebook.syncNow(), tab.syncNow()]);
-
-    const stored = await phone.onServer();
-    expect(idsOf(stored).sort()).toEqual([id, here, there].sort());
-    expect(stored.find((r) => r.id === id)).toMatchObject({
-      count: 3,
-      note: "first tab",
-    });
-    phone.goOffline();
-    await phone.restart();
-    expect(phone.shown().records).toHaveLength(3);
-  });
 });

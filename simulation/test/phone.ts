@@ -21,18 +21,27 @@ export function useServer() {
   return server;
 }
 
-export async function findBulbul(server) {
-  const path = `/species?q=${encodeURIComponent("직박구리")}`;
+export async function findSpecies(server, name) {
+  const path = `/species?q=${encodeURIComponent(name)}`;
   const { body } = await server.answer({ method: "GET", path });
-  return JSON.parse(body).items[0].id;
+  return JSON.parse(body).items[0];
 }
 
 export function idsOf(items) {
   return items.map((item) => item.id);
 }
 
+// Jest cannot stop a loop whose test has timed out, and would never exit.
 export async function until(condition) {
-  while (!condition()) await setImmediate();
+  const deadline = Date.now() + MINUTE;
+  while (!(await condition())) {
+    if (Date.now() > deadline) throw new Error(`Never true: ${condition}`);
+    await setImmediate();
+  }
+}
+
+export function isUploadOf({ id }) {
+  return (_, request) => request.upload?.mediaId === id;
 }
 
 /** Faults for `phone.on`. Each takes the request, and `pass`, which lets the server have it. */

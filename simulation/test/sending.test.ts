@@ -4,6 +4,7 @@ import {
   faults,
   holdAnswer,
   idsOf,
+  isUploadOf,
   startPhone,
   until,
   useServer,
@@ -13,10 +14,6 @@ const server = useServer();
 
 function uploadsOf(phone) {
   return phone.sent("POST /media").map(({ upload }) => upload.mediaId);
-}
-
-function isUploadOf({ id }) {
-  return (_, request) => request.upload?.mediaId === id;
 }
 
 test("a record made offline is a draft, and goes by itself through uploading to synced", async () => {
