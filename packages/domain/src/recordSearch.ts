@@ -15,11 +15,12 @@ export function searchRecords<Item extends Observation>(
   if (words === "") return filtered;
 
   const matchesName = nameMatcher(words);
+  // Hangul has no case, and lowering every note is the slowest part of a search.
+  const hasCase = words !== words.toUpperCase();
   return filtered.filter(
     ({ species, note }) =>
-      note.toLowerCase().includes(words) ||
-      (species !== null &&
-        matchesName(species.koreanName, species.scientificName)),
+      (species !== null && matchesName(species)) ||
+      (hasCase ? note.toLowerCase() : note).includes(words),
   );
 }
 

@@ -1,4 +1,5 @@
 import { convertHangulToQwerty } from "es-hangul";
+import type { SpeciesName } from "./species";
 
 /**
  * The forms in which a name is searched. Korean is spelt as the keys that type it, so
@@ -19,19 +20,33 @@ export const fit = {
 
 const VOWEL_KEYS = "yuiophjklbnmOP";
 
+function remembering(spell: (text: string) => string): typeof spell {
+  const known = new Map<string, string>();
+  return (text) => {
+    let spelt = known.get(text);
+    if (spelt === undefined) known.set(text, (spelt = spell(text)));
+    return spelt;
+  };
+}
+
 // Names share few syllables, and spelling one out is slow.
-const keysBySyllable = new Map<string, string>();
+const keysOfSyllable = remembering(convertHangulToQwerty);
+
+function typedOf(koreanName: string): string {
+  return hangulOf(koreanName).split("").map(keysOfSyllable).join("");
+}
+
+function initialsOf(koreanName: string): string {
+  const syllables = hangulOf(koreanName).split("");
+  return syllables.map((syllable) => keysOfSyllable(syllable)[0]).join("");
+}
 
 export function nameKeys(koreanName: string, scientificName: string): NameKeys {
-  const keys = { typed: "", initials: "", latin: latinOf(scientificName) };
-  for (const syllable of hangulOf(koreanName)) {
-    const typed =
-      keysBySyllable.get(syllable) ?? convertHangulToQwerty(syllable);
-    keysBySyllable.set(syllable, typed);
-    keys.typed += typed;
-    keys.initials += typed[0];
-  }
-  return keys;
+  return {
+    typed: typedOf(koreanName),
+    initials: initialsOf(koreanName),
+    latin: latinOf(scientificName),
+  };
 }
 
 /** Null when the query holds no letters. */
@@ -54,24 +69,21 @@ export function fitAt(query: NameQuery, key: string, position: number): number {
     : fit.start;
 }
 
-// Kept between keystrokes. It grows only with the species in one person's records.
-const keysBySpecies = new Map<string, { koreanName: string; keys: NameKeys }>();
+// Kept between keystrokes. They grow only with the species in one person's records.
+const knownKeys = {
+  typed: remembering(typedOf),
+  initials: remembering(initialsOf),
+  latin: remembering(latinOf),
+};
 
 /** The species search's matching, for names that are not in a pack. */
-export function nameMatcher(
-  query: string,
-): (koreanName: string, scientificName: string) => boolean {
+export function nameMatcher(query: string): (species: SpeciesName) => boolean {
   const parsed = parseNameQuery(query);
   if (!parsed) return () => false;
   const { key, text } = parsed;
-  return (koreanName, scientificName) => {
-    let known = keysBySpecies.get(scientificName);
-    if (known?.koreanName !== koreanName) {
-      known = { koreanName, keys: nameKeys(koreanName, scientificName) };
-      keysBySpecies.set(scientificName, known);
-    }
-    return known.keys[key].includes(text);
-  };
+  const name = key === "latin" ? "scientificName" : "koreanName";
+  const keyOf = knownKeys[key];
+  return (species) => keyOf(species[name]).includes(text);
 }
 
 function hangulOf(text: string): string {
