@@ -1,5 +1,5 @@
 import "react-native-gesture-handler/jestSetup";
-import { resetPhone } from "./phone";
+import * as phone from "./phone";
 import { installFetch } from "./phone/internet";
 
 // The preset has its own, empty mock of this.
@@ -37,4 +37,4 @@ for (const name of [
   delete Intl[name];
 
 installFetch();
-beforeEach(resetPhone);
+beforeEach(() => Object.values(phone).forEach((part) => part.reset?.()));

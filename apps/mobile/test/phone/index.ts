@@ -1,40 +1,11 @@
 // A stand-in phone. Its answers follow each library's native source, for the platform under test.
-import { foreground } from "./appState";
-import { keyValues } from "./asyncStorage";
-import { microphone, speaker } from "./av";
-import { disk } from "./fileSystem";
-import { picker } from "./imagePicker";
-import { gps } from "./location";
-import { library } from "./mediaLibrary";
-import { radio } from "./netInfo";
-import { keychain } from "./secureStore";
-
+export { foreground } from "./appState";
+export { keyValues } from "./asyncStorage";
+export { microphone, speaker } from "./av";
 export { scheduler } from "./backgroundTasks";
-export {
-  disk,
-  foreground,
-  gps,
-  keychain,
-  keyValues,
-  library,
-  microphone,
-  picker,
-  radio,
-  speaker,
-};
-
-export function resetPhone() {
-  for (const part of [
-    disk,
-    foreground,
-    gps,
-    keychain,
-    keyValues,
-    library,
-    microphone,
-    picker,
-    radio,
-    speaker,
-  ])
-    part.reset();
-}
+export { disk } from "./fileSystem";
+export { picker } from "./imagePicker";
+export { gps } from "./location";
+export { library } from "./mediaLibrary";
+export { radio } from "./netInfo";
+export { keychain } from "./secureStore";

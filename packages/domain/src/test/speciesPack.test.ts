@@ -89,8 +89,8 @@ describe("searching species", () => {
 
   test("matches names outside a pack in the same way", () => {
     const matches = nameMatcher("직박굴");
-    expect(matches("직박구리", "Hypsipetes amaurotis")).toBe(true);
-    expect(matches("박새", "Parus minor")).toBe(false);
+    expect(matches(species("직박구리", "Hypsipetes amaurotis"))).toBe(true);
+    expect(matches(species("박새", "Parus minor"))).toBe(false);
   });
 });
 
