@@ -191,6 +191,34 @@ test("the organiser removes a record from the mission, and the count follows", a
   await expect(app.text("Open · 2 participants · 0 records")).toBeVisible();
 });
 
+test("the wheel scrolls a mission's page past its map, and Refresh brings its count and map up to date", async ({
+  app,
+  server,
+}) => {
+  const organiser = await server.signUp("Organiser");
+  const { id } = await plantSurvey(organiser, {
+    description: "Leaves\n".repeat(30),
+  });
+  const tag = () =>
+    organiser.record({
+      taxonGroup: "plant",
+      observedAt: dayjs().format(),
+      missionIds: [id],
+    });
+  await tag();
+
+  await app.open(`missions/${id}`);
+  await app.button("1 record: Plant").hover();
+  await expect(app.text("Plants this month")).not.toBeInViewport();
+  await app.page.mouse.wheel(0, -2000);
+  await expect(app.text("Plants this month")).toBeInViewport();
+
+  await tag();
+  await app.button("Refresh").click();
+  await expect(app.text("Open · 1 participant · 2 records")).toBeVisible();
+  await expect(app.button("2 records, mostly Plant")).toBeVisible();
+});
+
 test("a guest reads missions, and is taken to sign-in to join or create one", async ({
   app,
   server,

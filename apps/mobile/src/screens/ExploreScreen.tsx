@@ -1,7 +1,7 @@
-import { useLayoutEffect, useState } from "react";
+import { useLayoutEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "../components/base";
-import { Notice } from "../components/feedback";
+import { Notice, RefreshButton } from "../components/feedback";
 import {
   FilterBar,
   isFiltered,
@@ -11,7 +11,7 @@ import {
 import { Segments } from "../components/forms";
 import { Column } from "../components/layout";
 import { RecordMap } from "../components/recordMap";
-import { RecordQueryList } from "../components/records";
+import { RecordQueryList, type PagedListHandle } from "../components/records";
 import { useAppNavigation } from "../hooks";
 import { useExploreFilter } from "../hooks/explore/useExploreFilter";
 import { useFreshCounts } from "../hooks/explore/useFreshCounts";
@@ -25,9 +25,17 @@ export function ExploreScreen() {
   const [filter, setFilter] = useExploreFilter();
   useFreshCounts();
   const [view, setView] = useState<(typeof views)[number]>("list");
+  const list = useRef<PagedListHandle>(null);
 
   useLayoutEffect(() => {
     navigation.setOptions({
+      headerLeft: () => (
+        <RefreshButton
+          onRefresh={() =>
+            list.current ? list.current.refresh() : void refreshCounts()
+          }
+        />
+      ),
       headerRight: () => (
         <IconButton
           icon="book-outline"
@@ -60,6 +68,7 @@ export function ExploreScreen() {
         <RecordMap filter={filter} />
       ) : (
         <RecordQueryList
+          ref={list}
           filter={filter}
           onRefresh={refreshCounts}
           header={<TimeChart filter={filter} onChange={setFilter} />}

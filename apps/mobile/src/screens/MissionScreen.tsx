@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState } from "react";
+import { useLayoutEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "../components/base";
 import {
@@ -6,20 +6,23 @@ import {
   FailureNotice,
   LoadingNotice,
   Notice,
+  RefreshButton,
   ShareButton,
 } from "../components/feedback";
-import { Band } from "../components/layout";
+import { Band, Row } from "../components/layout";
 import { MissionMap, MissionSummary } from "../components/missions";
-import { RecordQueryList } from "../components/records";
+import { RecordQueryList, type PagedListHandle } from "../components/records";
 import type { ScreenProps } from "../constants";
 import { useAccount } from "../hooks";
 import { api } from "../store/api";
+import { refreshCounts } from "../store/exploreEndpoints";
 import { removeFromMission, useMissionQuery } from "../store/missionEndpoints";
 
 export function MissionScreen({ navigation, route }: ScreenProps<"Mission">) {
   const { t } = useTranslation();
   const { id } = route.params;
   const accountId = useAccount()?.id;
+  const list = useRef<PagedListHandle>(null);
   const [removingId, setRemovingId] = useState<string | null>(null);
   const {
     currentData: mission,
@@ -30,12 +33,16 @@ export function MissionScreen({ navigation, route }: ScreenProps<"Mission">) {
   useLayoutEffect(() => {
     navigation.setOptions({
       headerRight: () =>
-        mission &&
-        mission.state !== "draft" && (
-          <ShareButton
-            text={t("missions.shareText", { title: mission.title })}
-            url={api.missions.shareUrl(id)}
-          />
+        mission && (
+          <Row style={{ gap: 0 }}>
+            <RefreshButton onRefresh={() => list.current?.refresh()} />
+            {mission.state !== "draft" && (
+              <ShareButton
+                text={t("missions.shareText", { title: mission.title })}
+                url={api.missions.shareUrl(id)}
+              />
+            )}
+          </Row>
         ),
     });
   }, [id, mission, navigation, t]);
@@ -50,8 +57,12 @@ export function MissionScreen({ navigation, route }: ScreenProps<"Mission">) {
   return (
     <>
       <RecordQueryList
+        ref={list}
         filter={{ mission: id }}
-        onRefresh={refetch}
+        onRefresh={() => {
+          refetch();
+          refreshCounts();
+        }}
         header={
           <>
             <MissionSummary mission={mission} />

@@ -1,13 +1,13 @@
 import { SpeciesSearch } from "../components/species";
 import type { ScreenProps } from "../constants";
-import { KeyboardSafeView } from "../platform/keyboard";
+import { AboveKeyboard } from "../platform/keyboard";
 
 export function SpeciesSearchScreen({
   navigation,
 }: ScreenProps<"SpeciesSearch">) {
   return (
-    <KeyboardSafeView>
+    <AboveKeyboard>
       <SpeciesSearch onPick={({ id }) => navigation.push("Species", { id })} />
-    </KeyboardSafeView>
+    </AboveKeyboard>
   );
 }

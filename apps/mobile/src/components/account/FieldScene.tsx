@@ -17,7 +17,7 @@ export function FieldScene() {
       viewBox="0 0 390 300"
       preserveAspectRatio="xMidYMax slice"
     >
-      <Circle cx={292} cy={108} r={40} fill={colors.unsentBand} />
+      <Circle cx={288} cy={124} r={40} fill={colors.unsentBand} />
       <Path
         d="M0 176 52 132 112 164 214 96 288 158 330 138 390 184V300H0Z"
         fill={colors.strip}

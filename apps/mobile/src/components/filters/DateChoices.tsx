@@ -1,8 +1,7 @@
-import dayjs from "dayjs";
 import { useTranslation } from "react-i18next";
-import { Chip, DateField } from "../forms";
-import { Row } from "../layout";
-import { datesOf, periodOf, type DateRange } from "./dateRanges";
+import { DateField } from "../forms";
+import type { DateRange } from "./dateRanges";
+import { PeriodChoices } from "./PeriodChoices";
 
 type DateChoicesProps = {
   value: DateRange;
@@ -12,27 +11,11 @@ type DateChoicesProps = {
 export function DateChoices({ value, onChange }: DateChoicesProps) {
   const { t } = useTranslation();
   const { from, to } = value;
-  const today = dayjs();
-  const shortcuts = [
-    { text: t("explore.thisMonth"), period: today.format("YYYY-MM") },
-    { text: t("explore.thisYear"), period: String(today.year()) },
-    { text: t("explore.lastYear"), period: String(today.year() - 1) },
-  ];
 
   // A date that passes the other end drops that end, so the range is never empty.
   return (
     <>
-      <Row wrap>
-        {shortcuts.map(({ text, period }) => (
-          <Chip
-            key={period}
-            role="radio"
-            text={text}
-            on={periodOf(value) === period}
-            onPress={() => onChange(datesOf(period))}
-          />
-        ))}
-      </Row>
+      <PeriodChoices value={value} onChange={onChange} />
       <DateField
         label={t("explore.from")}
         value={from ?? null}

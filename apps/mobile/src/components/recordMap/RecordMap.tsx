@@ -51,6 +51,7 @@ export function RecordMap({ filter, area, nearObserver }: RecordMapProps) {
   const { place, stayPut, locate } = useObserverPlace(
     map,
     Boolean(nearObserver) && !frame,
+    viewport !== null,
   );
   const empty = t(
     !area && isFiltered(filter) ? "explore.noMatches" : "map.noneYet",

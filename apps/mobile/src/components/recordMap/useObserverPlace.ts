@@ -13,19 +13,20 @@ const OPENING_KM = 50;
 export function useObserverPlace(
   map: RefObject<MapHandle | null>,
   follow: boolean,
+  laidOut: boolean,
 ) {
   const { t } = useTranslation();
   const [place, setPlace] = useState<Point | null>(null);
   const mayMove = useRef(follow);
 
   useEffect(() => {
-    if (!mayMove.current) return;
+    if (!laidOut || !mayMove.current) return;
     void currentPoint({ ask: false }).then((point) => {
       setPlace(point);
       if (point && isInKorea(point) && mayMove.current)
         map.current?.show(boundsAround(point, OPENING_KM));
     });
-  }, [map]);
+  }, [map, laidOut]);
 
   return {
     place,

@@ -154,6 +154,17 @@ describe("Explore", () => {
     await sees("3 records");
   });
 
+  test("a month of an earlier year is a few taps away in the dates sheet", async () => {
+    show(ExploreScreen);
+    await press("Dates");
+    for (let year = new Date().getFullYear() - 1; year >= 2024; year--)
+      await press(`Show ${year}`);
+    await press("2024", "radio");
+    await sees("2 records");
+    await press("May 2024", "radio");
+    await sees("1 record");
+  });
+
   test("with no match it says so, and offers to clear the filters", async () => {
     show(ExploreScreen);
     await press("Taxon group");

@@ -18,19 +18,16 @@ export type Steering = {
 };
 
 export function useCamera(initial: Camera): [Cameras, Steering] {
-  const [cameras, setCameras] = useState<Cameras>({
-    live: initial,
-    drawn: initial,
-    rested: initial,
-  });
+  const [cameras, setCameras] = useState(standingAt(initial));
   const latest = useRef(initial);
   const [progress] = useState(() => new Animated.Value(0));
 
   const { live, rested } = cameras;
   useEffect(() => {
     if (live === rested) return;
+    // On a busy phone a later move may not have been drawn yet.
     const timer = setTimeout(
-      () => setCameras({ live, drawn: live, rested: live }),
+      () => setCameras(standingAt(latest.current)),
       REST_MS,
     );
     return () => clearTimeout(timer);
@@ -71,6 +68,10 @@ export function useCamera(initial: Camera): [Cameras, Steering] {
   }, [progress]);
 
   return [cameras, steering];
+}
+
+function standingAt(camera: Camera): Cameras {
+  return { live: camera, drawn: camera, rested: camera };
 }
 
 /** Whether shifting and scaling the last drawing still fills the screen, sharply enough. */

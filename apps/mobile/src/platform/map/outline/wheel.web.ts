@@ -5,6 +5,8 @@ const PIXELS_PER_STEP = 200;
 export const followWheel: FollowWheel = (view, zoomAt) => {
   const element = view as unknown as HTMLElement;
   function zoom(event: WheelEvent): void {
+    // A map inside a page lets the page scroll past it. A pinch on a touchpad comes with Ctrl.
+    if (!event.ctrlKey && isInScrollingPage(element)) return;
     event.preventDefault();
     const { left, top } = element.getBoundingClientRect();
     zoomAt(
@@ -15,3 +17,10 @@ export const followWheel: FollowWheel = (view, zoomAt) => {
   element.addEventListener("wheel", zoom, { passive: false });
   return () => element.removeEventListener("wheel", zoom);
 };
+
+function isInScrollingPage({ parentElement: parent }: HTMLElement): boolean {
+  return (
+    parent !== null &&
+    (getComputedStyle(parent).overflowY === "auto" || isInScrollingPage(parent))
+  );
+}

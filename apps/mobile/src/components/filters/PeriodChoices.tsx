@@ -1,0 +1,76 @@
+import dayjs from "dayjs";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { space } from "../../constants";
+import { IconButton } from "../base";
+import { Chip } from "../forms";
+import { Column, Row } from "../layout";
+import { datesOf, periodOf, type DateRange } from "./dateRanges";
+import { usePeriodName } from "./useFilterWording";
+
+const MONTHS = 12;
+
+type PeriodChoicesProps = {
+  value: DateRange;
+  onChange: (range: DateRange) => void;
+};
+
+/** A whole year or one of its months, a few taps away however long ago. */
+export function PeriodChoices({ value, onChange }: PeriodChoicesProps) {
+  const { t, i18n } = useTranslation();
+  const periodName = usePeriodName();
+  const [year, setYear] = useState(() =>
+    dayjs(value.from ?? value.to).startOf("year"),
+  );
+
+  function chip(period: string, text: string) {
+    return (
+      <Chip
+        role="radio"
+        text={text}
+        label={periodName(period)}
+        on={periodOf(value) === period}
+        onPress={() => onChange(datesOf(period))}
+      />
+    );
+  }
+
+  return (
+    <Column>
+      <Row>
+        <IconButton
+          icon="chevron-back-outline"
+          label={t("explore.showYear", { year: year.year() - 1 })}
+          onPress={() => setYear(year.subtract(1, "year"))}
+        />
+        <Column fill>
+          {chip(
+            year.format("YYYY"),
+            t("explore.wholeYear", { year: year.year() }),
+          )}
+        </Column>
+        <IconButton
+          icon="chevron-forward-outline"
+          label={t("explore.showYear", { year: year.year() + 1 })}
+          onPress={() => setYear(year.add(1, "year"))}
+        />
+      </Row>
+      <Row wrap style={styles.months}>
+        {Array.from({ length: MONTHS }, (_, i) => {
+          const month = year.month(i).locale(i18n.language);
+          return (
+            <View key={i} style={styles.month}>
+              {chip(month.format("YYYY-MM"), month.format("MMM"))}
+            </View>
+          );
+        })}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  months: { gap: 0, marginHorizontal: -space.xs },
+  month: { width: "25%", paddingHorizontal: space.xs },
+});

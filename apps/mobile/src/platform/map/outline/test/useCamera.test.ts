@@ -1,0 +1,21 @@
+import { act, renderHook } from "@testing-library/react-native";
+import { useCamera } from "../useCamera";
+
+const at = (zoom) => ({ x: 0.85, y: 0.39, zoom });
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test("the map rests where its last move ended, even when drawing lags behind", () => {
+  const { result } = renderHook(() => useCamera(at(6)));
+  const [, steering] = result.current;
+
+  act(() => steering.jumpTo(at(7)));
+  act(() => {
+    steering.jumpTo(at(9));
+    jest.runOnlyPendingTimers();
+  });
+
+  const [{ live, rested }] = result.current;
+  expect([live.zoom, rested.zoom]).toEqual([9, 9]);
+});
