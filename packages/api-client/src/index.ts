@@ -4,7 +4,5 @@ export type {
   ApiOptions,
   FileRequest,
   RawAnswer,
-  SendFile,
   StoredFile,
-  UploadOptions,
 } from "./transport";

@@ -29,7 +29,7 @@ export type FileRequest = {
 };
 
 /** Posts one file as multipart, as each platform does best. Rejects only when no answer came. */
-export type SendFile = (request: FileRequest) => Promise<RawAnswer>;
+type SendFile = (request: FileRequest) => Promise<RawAnswer>;
 
 export type ApiOptions = {
   baseUrl: string;

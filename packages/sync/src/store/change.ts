@@ -62,7 +62,7 @@ export type Change = z.infer<typeof changeSchema> & { key: string };
 
 export type EditedFields = Partial<Omit<RecordContent, "media">>;
 
-export function isAttachment(item: { id: string }): item is Attachment {
+function isAttachment(item: { id: string }): item is Attachment {
   return "fileName" in item;
 }
 
