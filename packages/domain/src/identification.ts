@@ -8,7 +8,7 @@ export function statusAfterOwnerNaming(
   return speciesId !== null || hasSuggestions ? "suggested" : "unknown";
 }
 
-const AGREEMENTS_TO_CONFIRM = 2;
+export const AGREEMENTS_TO_CONFIRM = 2;
 
 export type Identification = { idStatus: IdStatus; speciesId: string | null };
 
