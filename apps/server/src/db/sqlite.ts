@@ -1,5 +1,6 @@
 import Sqlite from "better-sqlite3";
 import { SqliteDialect, type Dialect, type SqliteStatement } from "kysely";
+import { LruMap } from "toad-cache";
 
 const KEPT_STATEMENTS = 300;
 const BUSY_TIMEOUT_MS = 10_000;
@@ -10,7 +11,7 @@ export function sqliteDialect(file: string): Dialect {
   connection.pragma("synchronous = FULL");
   connection.pragma("foreign_keys = ON");
 
-  const statements = new Map<string, SqliteStatement>();
+  const statements = new LruMap<SqliteStatement>(KEPT_STATEMENTS);
   function prepare(sql: string): SqliteStatement {
     let statement = statements.get(sql);
     if (!statement) {
@@ -20,7 +21,6 @@ export function sqliteDialect(file: string): Dialect {
         sql === "begin" ? "begin immediate" : sql,
       );
       statement = prepared.reader ? withQuickRows(prepared) : prepared;
-      if (statements.size >= KEPT_STATEMENTS) statements.clear();
       statements.set(sql, statement);
     }
     return statement;

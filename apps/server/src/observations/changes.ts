@@ -1,17 +1,13 @@
 import type { ObservationChanges } from "@deulpan/domain";
-import { Refusal } from "../http";
+import { Refusal, type SeqPageQuery } from "../http";
 import { showRecords, type Showing } from "./view";
 
 /** The cursor is the number of the last change that the phone has. */
 export async function changesSince(
   showing: Showing,
   ownerId: string,
-  { cursor = "0", limit }: { cursor?: string; limit: number },
+  { cursor = 0, limit }: SeqPageQuery,
 ): Promise<ObservationChanges> {
-  if (!/^\d{1,9}$/.test(cursor))
-    throw new Refusal("invalid", {
-      fields: { cursor: "This is not a cursor from this list" },
-    });
   const { db } = showing;
   const owner = await db
     .selectFrom("users")
@@ -20,7 +16,7 @@ export async function changesSince(
     .executeTakeFirst();
   if (!owner) throw new Refusal("unauthenticated");
   // A cursor from the future means that the server was restored from a backup.
-  const after = Number(cursor) > owner.lastChange ? 0 : Number(cursor);
+  const after = cursor > owner.lastChange ? 0 : cursor;
 
   // Both reads stop at a change that had committed before either began.
   function changesIn(table: "observations" | "deletedObservations") {
@@ -48,7 +44,7 @@ export async function changesSince(
     items: await showRecords(
       showing,
       saved.filter((row) => row.change <= last).map((row) => row.seq),
-      { viewerId: ownerId, inPublicList: false },
+      ownerId,
     ),
     deletedIds: deleted
       .filter((row) => row.change <= last)

@@ -3,9 +3,15 @@ import {
   observationChangesSchema,
   observationPatchSchema,
   observationSchema,
-  pageQuerySchema,
 } from "@deulpan/domain";
-import { callerId, idParams, noContent, signedIn, type Api } from "../http";
+import {
+  callerId,
+  idParams,
+  noContent,
+  seqPageQuery,
+  signedIn,
+  type Api,
+} from "../http";
 import { changesSince } from "./changes";
 import { createRecord, deleteRecord, patchRecord } from "./edits";
 import { findVisibleRecord, type StoredRecord } from "./store";
@@ -110,7 +116,7 @@ export function observationRoutes(
       onRequest: signedIn,
       schema: {
         summary: "The caller's records changed since a cursor",
-        querystring: pageQuerySchema,
+        querystring: seqPageQuery,
         response: { 200: observationChangesSchema },
       },
     },

@@ -2,28 +2,28 @@ import { sql, type CreateTableBuilder } from "kysely";
 import { isPostgres } from "../database";
 import { required, type Untyped } from "./columns";
 
-const facets = [
-  "taxonGroup",
-  "habitat",
-  "weather",
-  "idStatus",
-  "named",
-  "region",
-  "day",
-];
+const traits = ["taxonGroup", "habitat", "weather", "idStatus", "named"];
+const facets = [...traits, "region", "day"];
 const tested = [...facets, "lat", "lng", "observedMs"];
+const arrival = ["seq", ...tested];
+const observed = ["observedMs", ...arrival];
 
 // Each index carries the columns that its queries test, so they never visit the table.
 const indexes = {
-  byArrival: ["seq", ...tested],
-  byObserved: ["observedMs", "seq", ...tested],
-  byDay: ["day", "seq", ...tested],
-  byRegion: ["region", "seq", ...tested],
-  byTile: ["tile", "seq", ...tested],
+  byArrival: arrival,
+  byObserved: observed,
+  byDay: ["day", ...arrival],
+  byTraits: [...traits, ...arrival],
+  byTraitsObserved: [...traits, ...observed],
+  byRegion: ["region", ...arrival],
+  byRegionObserved: ["region", ...observed],
+  byOwner: ["ownerId", ...arrival, "speciesId"],
+  byOwnerObserved: ["ownerId", ...observed, "speciesId"],
+  bySpecies: ["speciesId", ...arrival],
+  bySpeciesObserved: ["speciesId", ...observed],
+  byTile: ["tile", ...arrival],
   byTileGroup: ["tile", ...facets, "lat", "lng", "seq"],
-  byPlot: ["plot", "seq", ...tested],
-  byOwner: ["ownerId", "seq", ...tested, "speciesId"],
-  bySpecies: ["speciesId", "seq", ...tested],
+  byPlot: ["plot", ...arrival],
 };
 
 export async function createListings(db: Untyped): Promise<void> {
@@ -39,7 +39,7 @@ export async function createListings(db: Untyped): Promise<void> {
     .addColumn("seq", "integer", required)
     .addColumn("taxonGroup", "smallint", required)
     .addColumn("habitat", "smallint", required)
-    .addColumn("weather", "smallint")
+    .addColumn("weather", "smallint", required)
     .addColumn("idStatus", "smallint", required)
     .addColumn("named", "smallint", required)
     .addColumn("region", "integer")

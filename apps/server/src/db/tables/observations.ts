@@ -56,7 +56,7 @@ export type ObservationTables = {
     seq: number;
     taxonGroup: number;
     habitat: number;
-    weather: number | null;
+    weather: number;
     idStatus: number;
     named: 0 | 1;
     region: number | null;

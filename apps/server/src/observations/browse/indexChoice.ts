@@ -1,15 +1,10 @@
-import { boundsAround, type Bounds } from "@deulpan/domain";
 import { sql } from "kysely";
 import { isPostgres, type Db } from "../../db";
-import {
-  cellCountIn,
-  cellKeysIn,
-  dayCode,
-  PLOT_LEVEL,
-  TILE_LEVEL,
-} from "../listings";
+import { cellCountIn, cellKeysIn, PLOT_LEVEL, TILE_LEVEL } from "../listings";
 import {
   allOf,
+  boundsOf,
+  datesOf,
   inScope,
   testOf,
   type Condition,
@@ -27,15 +22,26 @@ export type ListingIndex =
   | "byArrival"
   | "byObserved"
   | "byDay"
+  | "byTraits"
+  | "byTraitsObserved"
   | "byRegion"
+  | "byRegionObserved"
+  | "byOwner"
+  | "byOwnerObserved"
+  | "bySpecies"
+  | "bySpeciesObserved"
   | "byTile"
   | "byTileGroup"
-  | "byPlot"
-  | "byOwner"
-  | "bySpecies";
+  | "byPlot";
 
-/** An index, and the test that enters it where the search's own conditions do not. */
-export type Entry = { index: ListingIndex; test?: Sql };
+/** A way into the listings. */
+export type Entry = {
+  index: ListingIndex;
+  /** Enters the index where the search's own conditions do not. */
+  test?: Sql;
+  /** Conditions that the index meets without reading any other listing. */
+  picks?: Condition[];
+};
 
 /** The index that holds the fewest listings besides the matches, if any is narrow. */
 export function narrowEntry({ conditions }: Search): Entry | null {
@@ -45,15 +51,20 @@ export function narrowEntry({ conditions }: Search): Entry | null {
       index: "byPlot",
       test: sql`plot in (${sql.join(cellKeysIn(bounds, PLOT_LEVEL))})`,
     };
-  if (conditions.some((c) => c.kind === "oneOf" && c.facet === "owner"))
-    return { index: "byOwner" };
-  if (conditions.some((c) => c.kind === "oneOf" && c.facet === "species"))
-    return { index: "bySpecies" };
+  for (const [facet, index] of [
+    ["owner", "byOwner"],
+    ["species", "bySpecies"],
+  ] as const) {
+    const picks = conditions.filter(
+      (c) => c.kind === "oneOf" && c.facet === facet,
+    );
+    if (picks.length > 0) return { index, picks };
+  }
   if (conditions.some(isFewDistricts)) return { index: "byRegion" };
 
   const { from, to } = datesOf(conditions);
   if (from && to && Date.parse(to) - Date.parse(from) < MOST_DAYS * DAY_MS)
-    return { index: "byDay", test: onDays(from, to) };
+    return { index: "byDay" };
   if (bounds && cellCountIn(bounds, TILE_LEVEL) <= MOST_TILES)
     return {
       index: "byTile",
@@ -82,42 +93,10 @@ export function matchesOf(db: Db, search: Search, { index, test }: Entry): Sql {
   return sql`${listings(db, index)} where ${allOf(tests)}`;
 }
 
-/** The smallest box that the search names. */
-export function boundsOf(conditions: Condition[]): Bounds | undefined {
-  return conditions
-    .flatMap((c) =>
-      c.kind === "inBounds"
-        ? [c.bounds]
-        : c.kind === "near"
-          ? [boundsAround(c.centre, c.km)]
-          : [],
-    )
-    .sort((a, b) => cellCountIn(a, PLOT_LEVEL) - cellCountIn(b, PLOT_LEVEL))
-    .at(0);
-}
-
-export function datesOf(conditions: Condition[]): {
-  from?: string;
-  to?: string;
-} {
-  return {
-    from: conditions.find((c) => c.kind === "onOrAfter")?.date,
-    to: conditions.find((c) => c.kind === "onOrBefore")?.date,
-  };
-}
-
 function isFewDistricts(condition: Condition): boolean {
   return (
     condition.kind === "inRegions" &&
     condition.codes.length <= MOST_DISTRICTS &&
     condition.codes.every((code) => code.length === 5)
   );
-}
-
-// Named one by one, each day is read newest first and left as soon as it has nothing to add.
-function onDays(from: string, to: string): Sql {
-  const days = [dayCode(from)];
-  for (let ms = Date.parse(from) + DAY_MS; ms <= Date.parse(to); ms += DAY_MS)
-    days.push(dayCode(new Date(ms).toISOString().slice(0, 10)));
-  return sql`day in (${sql.join(days)})`;
 }

@@ -1,108 +1,121 @@
-import type { RecordSort } from "@deulpan/domain";
+import type { Page } from "@deulpan/domain";
 import { sql } from "kysely";
-import { Refusal } from "../../http";
+import type { Db } from "../../db";
 import {
-  datesOf,
-  DAY_MS,
-  listings,
   matchesOf,
   narrowEntry,
   type Entry,
   type ListingIndex,
 } from "./indexChoice";
-import { allOf, inScope, type Browsing, type Search, type Sql } from "./search";
+import {
+  cursorAt,
+  firstOf,
+  inOrder,
+  stretchOf,
+  type Key,
+  type Paging,
+} from "./pageOrder";
+import { runsOf } from "./runs";
+import { allOf, testOf, type Browsing, type Search, type Sql } from "./search";
 
 /** How many listings a request may read on the thread that serves everyone. */
 const GLANCE_ROWS = 3000;
+/** Filters are compared by counting their listings, up to this many. */
+const MOST_COUNTED = 200_000;
 
-export type Paging = { sort: RecordSort; limit: number; cursor?: string };
-type Key = { seq: number; observedMs: number };
+const EVERY_LISTING: Entry = { index: "byArrival" };
+const keyedIndexes: ListingIndex[] = ["byOwner", "bySpecies", "byRegion"];
 
-const orders = {
-  created: { index: "byArrival", order: sql`order by seq desc` },
-  observed: {
-    index: "byObserved",
-    order: sql`order by "observedMs" desc, seq desc`,
-  },
-} satisfies Record<RecordSort, { index: ListingIndex; order: Sql }>;
-
-/** One page of matches, newest first, by key: each appears once, however deep the page. */
+/** The `seq`s of one page of matches, newest first, by key: each appears once, however deep the page. */
 export async function findPage(
   browsing: Browsing,
   search: Search,
   paging: Paging,
-): Promise<{ seqs: number[]; nextCursor: string | null }> {
+): Promise<Page<number>> {
   const keys = await findKeys(browsing, search, paging);
-  const last = keys.length > paging.limit ? keys[paging.limit - 1] : null;
+  const { limit } = paging;
   return {
-    seqs: keys.slice(0, paging.limit).map((key) => key.seq),
-    nextCursor: last && `${last.observedMs}_${last.seq}`,
+    items: keys.slice(0, limit).map((key) => key.seq),
+    nextCursor: keys.length > limit ? cursorAt(keys[limit - 1]) : null,
   };
 }
 
 async function findKeys(
-  { db, heavyReads }: Browsing,
+  browsing: Browsing,
   search: Search,
   paging: Paging,
 ): Promise<Key[]> {
-  const { index, order } = orders[paging.sort];
-  const range = allOf([
-    ...pastCursor(paging),
-    ...withinDates(search, paging.sort),
-  ]);
+  const { db, heavyReads } = browsing;
   const wanted = paging.limit + 1;
   function pageOf(entry: Entry) {
-    return sql<Key>`select seq, "observedMs" from ${matchesOf(db, search, entry)} and ${range} ${order} limit ${wanted}`;
+    return sql<Key>`select seq, "observedMs" from ${ahead(db, search, entry, paging)} ${firstOf(wanted, paging)}`;
   }
-  const entry = narrowEntry(search) ?? { index };
-  if (readsOnlyMatches(search, entry, paging.sort))
-    return (await pageOf(entry).execute(db)).rows;
+  const narrow = narrowEntry(search);
+  if (readsOnlyMatches(search, narrow))
+    return (await pageOf(narrow ?? EVERY_LISTING).execute(db)).rows;
 
   // Most filters fill a page from the newest listings. Only the rest need a search.
-  const first = sql`from ${listings(db, index)} where ${inScope(search)} and ${range} ${order} limit 1`;
-  const isNew =
-    paging.sort === "created"
-      ? sql`seq > (select seq ${first}) - ${sql.lit(GLANCE_ROWS)}`
-      : sql`"observedMs" >= coalesce((select "observedMs" ${first} offset ${sql.lit(GLANCE_ROWS)}), ${Number.MIN_SAFE_INTEGER})`;
-  const { rows } = await pageOf({ index, test: isNew }).execute(db);
-  return rows.length === wanted ? rows : heavyReads.rows(pageOf(entry));
+  const start = narrow?.picks ? narrow : EVERY_LISTING;
+  const { rows } = await sql<Key>`
+    select seq, "observedMs" from (
+      select seq, "observedMs", ${allOf(search.conditions.map(testOf))} as matched
+      from ${ahead(db, search, start, paging, start.picks ?? [])} ${firstOf(GLANCE_ROWS, paging)}
+    ) as newest
+    where matched ${firstOf(wanted, paging)}`.execute(db);
+  if (rows.length === wanted) return rows;
+
+  const entry =
+    narrow && narrow.index !== "byDay"
+      ? narrow
+      : await shortestRuns(browsing, search, paging);
+  return heavyReads.rows(pageOf(entry));
+}
+
+/** The FROM and WHERE of the listings from this page on that meet the conditions. */
+function ahead(
+  db: Db,
+  search: Search,
+  entry: Entry,
+  paging: Paging,
+  conditions = search.conditions,
+): Sql {
+  const matches = matchesOf(
+    db,
+    { ...search, conditions },
+    inOrder(entry, paging.sort),
+  );
+  return sql`${matches} and ${stretchOf(search, paging)}`;
 }
 
 /** Whether the index gives the matches, and nothing else, already in order. */
 function readsOnlyMatches(
   { conditions }: Search,
-  { index }: Entry,
-  sort: RecordSort,
+  narrow: Entry | null,
 ): boolean {
-  if (conditions.length === 0) return true;
-  return (
-    sort === "created" &&
-    conditions.length === 1 &&
-    ["byOwner", "bySpecies", "byRegion"].includes(index)
+  if (conditions.length !== 1) return conditions.length === 0;
+  return narrow !== null && keyedIndexes.includes(narrow.index);
+}
+
+/** Filters that match nothing together cost as many listings as the rarest of them has. */
+async function shortestRuns(
+  { db, heavyReads }: Browsing,
+  search: Search,
+  paging: Paging,
+): Promise<Entry> {
+  // By date observed, every index keeps to the dates already.
+  const choices = runsOf(db, search).filter(
+    ({ index }) => paging.sort === "created" || index !== "byDay",
   );
-}
+  if (choices.length < 2) return choices[0] ?? EVERY_LISTING;
 
-function pastCursor({ cursor, sort }: Paging): Sql[] {
-  if (cursor === undefined) return [];
-  const parts = /^(-?\d{1,13})_(\d{1,9})$/.exec(cursor);
-  if (!parts)
-    throw new Refusal("invalid", {
-      fields: { cursor: "This is not a cursor from this list" },
-    });
-  const [observedMs, seq] = parts.slice(1).map(Number);
-  return [
-    sort === "created"
-      ? sql`seq < ${seq}`
-      : sql`("observedMs", seq) < (${observedMs}, ${seq})`,
-  ];
-}
-
-// No UTC offset reaches a whole day, so local dates bound the instants too.
-function withinDates({ conditions }: Search, sort: RecordSort): Sql[] {
-  if (sort !== "observed") return [];
-  const { from, to } = datesOf(conditions);
-  return [
-    ...(from ? [sql`"observedMs" > ${Date.parse(from) - DAY_MS}`] : []),
-    ...(to ? [sql`"observedMs" < ${Date.parse(to) + 2 * DAY_MS}`] : []),
-  ];
+  const counts: number[] = [];
+  for (const runs of choices) {
+    const [{ count }] = await heavyReads.rows(sql<{ count: number }>`
+      select count(*) as count from (
+        select 1 from ${ahead(db, search, runs, paging, runs.picks)}
+        limit ${Math.min(MOST_COUNTED, ...counts)}
+      )`);
+    counts.push(count);
+  }
+  return choices[counts.indexOf(Math.min(...counts))];
 }

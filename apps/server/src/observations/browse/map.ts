@@ -1,9 +1,9 @@
 import { limits, taxonGroups, type MapPoint } from "@deulpan/domain";
 import { sql } from "kysely";
 import { cellCountIn, COUNTED_LEVELS } from "../listings";
-import { boundsOf, matchesOf, narrowEntry } from "./indexChoice";
+import { matchesOf, narrowEntry } from "./indexChoice";
 import { EXACT_LEVEL, groupsByCell } from "./mapCells";
-import type { Browsing, Search } from "./search";
+import { boundsOf, type Browsing, type Search } from "./search";
 
 /** A cell three levels below the zoom is 32 px wide, about half the phone's cluster radius. */
 const LEVELS_BELOW_ZOOM = 3;

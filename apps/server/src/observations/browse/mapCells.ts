@@ -9,9 +9,10 @@ import {
   MICRODEGREES,
   TILE_LEVEL,
 } from "../listings";
-import { boundsOf, matchesOf, narrowEntry, type Entry } from "./indexChoice";
+import { matchesOf, narrowEntry, type Entry } from "./indexChoice";
 import {
   allOf,
+  boundsOf,
   inScope,
   isCountedAhead,
   testOf,

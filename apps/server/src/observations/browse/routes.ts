@@ -1,24 +1,20 @@
 import {
   filterQuerySchema,
   observationSchema,
-  pageQuerySchema,
   pageSchema,
   recordMapSchema,
-  recordSorts,
   recordSummarySchema,
 } from "@deulpan/domain";
 import { z } from "zod";
 import type { Api } from "../../http";
-import { showRecords, type Showing } from "../view";
+import { createPublicPages, type Showing } from "../view";
 import { findPage } from "./list";
 import { mapPoints } from "./map";
+import { pagingSchema } from "./pageOrder";
 import { searchFor, type Browsing } from "./search";
 import { summarise } from "./summary";
 
-const listQuery = filterQuerySchema.extend({
-  ...pageQuerySchema.shape,
-  sort: z.enum(recordSorts).default("created"),
-});
+const listQuery = filterQuerySchema.extend(pagingSchema.shape);
 
 const mapQuery = filterQuerySchema.extend({
   zoom: z.coerce.number().min(0).max(30).default(7),
@@ -26,6 +22,7 @@ const mapQuery = filterQuerySchema.extend({
 
 export function browseRoutes(app: Api, services: Browsing & Showing): void {
   const { db } = services;
+  const publicPage = createPublicPages(services);
 
   app.get(
     "/observations",
@@ -36,15 +33,13 @@ export function browseRoutes(app: Api, services: Browsing & Showing): void {
         response: { 200: pageSchema(observationSchema) },
       },
     },
-    async ({ query, viewerId }) => {
+    async ({ query, viewerId }, reply) => {
       const search = await searchFor(db, query, viewerId);
       if (!search) return { items: [], nextCursor: null };
-      const { seqs, nextCursor } = await findPage(services, search, query);
-      const items = await showRecords(services, seqs, {
-        viewerId,
-        inPublicList: true,
-      });
-      return { items, nextCursor };
+      const page = await findPage(services, search, query);
+      const json = await publicPage(page, viewerId);
+      // The schema's type knows nothing of an answer that is JSON already.
+      return reply.type("application/json; charset=utf-8").send(json as never);
     },
   );
 

@@ -9,10 +9,12 @@ import {
 import { sql, type RawBuilder } from "kysely";
 import type { Db, HeavyReads } from "../../db";
 import {
+  cellCountIn,
   dayCode,
   EVERYWHERE,
   missionScope,
   ownMissionScope,
+  PLOT_LEVEL,
   regionNumbers,
   wordCode,
 } from "../listings";
@@ -61,6 +63,30 @@ async function scopesOfMission(
     .limit(1)
     .execute();
   return [...shared, ...own.map((row) => row.scope)];
+}
+
+/** The smallest box that the search names. */
+export function boundsOf(conditions: Condition[]): Bounds | undefined {
+  return conditions
+    .flatMap((c) =>
+      c.kind === "inBounds"
+        ? [c.bounds]
+        : c.kind === "near"
+          ? [boundsAround(c.centre, c.km)]
+          : [],
+    )
+    .sort((a, b) => cellCountIn(a, PLOT_LEVEL) - cellCountIn(b, PLOT_LEVEL))
+    .at(0);
+}
+
+export function datesOf(conditions: Condition[]): {
+  from?: string;
+  to?: string;
+} {
+  return {
+    from: conditions.find((c) => c.kind === "onOrAfter")?.date,
+    to: conditions.find((c) => c.kind === "onOrBefore")?.date,
+  };
 }
 
 export function inScope({ scopes }: Search): Sql {

@@ -21,6 +21,18 @@ export function wordCode(
   return words.indexOf(word);
 }
 
+/** Not null, so that it can be named in a list like any other code. */
+export const NO_WEATHER = -1;
+
+/** Every code that each of a listing's traits can hold. */
+export const traitCodes = {
+  taxonGroup: [...taxonGroups.keys()],
+  habitat: [...habitats.keys()],
+  weather: [NO_WEATHER, ...weatherConditions.keys()],
+  idStatus: [...idStatuses.keys()],
+  named: [0, 1],
+};
+
 /** 2026-05-01 is 20260501. */
 export function dayCode(date: string): number {
   return Number(date.replaceAll("-", ""));

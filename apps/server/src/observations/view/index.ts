@@ -1,1 +1,2 @@
-export * from "./showRecords";
+export { createPublicPages } from "./publicPages";
+export { showRecord, showRecords, type Showing } from "./showRecords";

@@ -1,12 +1,10 @@
-import { reusedQuery } from "../../db";
+import { reusedQuery, type Db } from "../../db";
 
-/** Records by `seq`, each with its owner's and its species' names. */
-export const readJoinedRows = reusedQuery((db, seqs: number[]) =>
-  db
+function withNames(db: Db, seqs: number[]) {
+  return db
     .selectFrom("observations")
     .innerJoin("users", "users.id", "observations.ownerId")
     .leftJoin("species", "species.id", "observations.speciesId")
-    .selectAll("observations")
     .select([
       "users.displayName",
       "users.avatarMediaId",
@@ -16,7 +14,18 @@ export const readJoinedRows = reusedQuery((db, seqs: number[]) =>
       "species.nationalStatus",
       "species.protectionGrade",
     ])
-    .where("observations.seq", "in", seqs),
+    .where("observations.seq", "in", seqs);
+}
+
+/** Records by `seq`, each with its owner's and its species' names. */
+export const readJoinedRows = reusedQuery((db, seqs: number[]) =>
+  withNames(db, seqs).selectAll("observations"),
+);
+
+/** Just enough of the same rows to tell whether they have changed. */
+export const readVersionRows = reusedQuery((db, seqs: number[]) =>
+  withNames(db, seqs).select(["observations.seq", "observations.updatedAt"]),
 );
 
 export type JoinedRow = Awaited<ReturnType<typeof readJoinedRows>>[number];
+export type VersionRow = Awaited<ReturnType<typeof readVersionRows>>[number];

@@ -1,4 +1,4 @@
-import type { Observation, SpeciesName } from "@deulpan/domain";
+import type { Observation, Person, SpeciesName } from "@deulpan/domain";
 import { toPerson } from "../../accounts";
 import type { Db } from "../../db";
 import type { MediaLibrary } from "../../media";
@@ -16,38 +16,40 @@ import { missionLabels, type MissionLabel } from "./missionLabels";
 export type Showing = { db: Db; media: MediaLibrary };
 
 /** In a public list an owner sees their record at the same place as everyone, so it agrees with the map. */
-export type Viewing = { viewerId: string | null; inPublicList: boolean };
+type Viewing = { viewerId: string | null; inPublicList: boolean };
 
 /** The records that this viewer may see, as the API gives them, in the order asked for. */
 export async function showRecords(
-  { db, media }: Showing,
+  showing: Showing,
   seqs: number[],
+  viewerId: string | null,
+): Promise<Observation[]> {
+  const rows = (await readJoinedRows(showing.db, seqs))
+    .filter((row) => canSee(row, viewerId))
+    .sort((a, b) => seqs.indexOf(a.seq) - seqs.indexOf(b.seq));
+  return showRows(showing, rows, { viewerId, inPublicList: false });
+}
+
+/** One for each row, which the viewer must be allowed to see. */
+export async function showRows(
+  { db, media }: Showing,
+  rows: JoinedRow[],
   viewing: Viewing,
 ): Promise<Observation[]> {
-  if (seqs.length === 0) return [];
-  const { viewerId, inPublicList } = viewing;
-  const rows = await readJoinedRows(db, seqs);
-  const found = rows
-    .filter((row) => canSee(row, inPublicList ? null : viewerId))
-    .sort((a, b) => seqs.indexOf(a.seq) - seqs.indexOf(b.seq))
-    .map((row) => ({ row, record: fromRow(row) }));
+  const records = rows.map(fromRow);
   const labels = await missionLabels(
     db,
-    found.flatMap(({ record }) => record.tags.map((tag) => tag.missionId)),
-    viewerId,
+    records.flatMap(({ tags }) => tags.map((tag) => tag.missionId)),
+    viewing.viewerId,
   );
-  return found.map(({ row, record }) =>
+  return records.map((record, i) =>
     present(record, viewing, {
-      owner: toPerson({
-        id: row.ownerId,
-        displayName: row.displayName,
-        avatarMediaId: row.avatarMediaId,
-      }),
-      species: speciesOf(row),
+      owner: ownerOf(rows[i]),
+      species: speciesOf(rows[i]),
       media: record.media.map((item) =>
         media.view(item, { signed: record.visibility === "private" }),
       ),
-      missions: missionsOf(record, labels, viewerId),
+      missions: missionsOf(record, labels, viewing.viewerId),
     }),
   );
 }
@@ -57,13 +59,14 @@ export async function showRecord(
   { seq, id }: StoredRecord,
   viewerId: string | null,
 ): Promise<Observation> {
-  const [shown] = await showRecords(showing, [seq], {
-    viewerId,
-    inPublicList: false,
-  });
+  const [shown] = await showRecords(showing, [seq], viewerId);
   // It was deleted or made private a moment ago.
   if (!shown) throw await absenceOf(showing.db, id, viewerId);
   return shown;
+}
+
+function ownerOf({ ownerId, displayName, avatarMediaId }: JoinedRow): Person {
+  return toPerson({ id: ownerId, displayName, avatarMediaId });
 }
 
 function speciesOf(row: JoinedRow): SpeciesName | null {

@@ -1,0 +1,97 @@
+import { sql } from "kysely";
+import { isPostgres, type Db } from "../../db";
+import { dayCode, regionNumbers, traitCodes } from "../listings";
+import { listings, type Entry, type ListingIndex } from "./indexChoice";
+import {
+  allOf,
+  datesOf,
+  inScope,
+  testOf,
+  type Condition,
+  type Search,
+  type Sql,
+} from "./search";
+
+// Within one day, one district or one set of traits, an index is in page
+// order. Given such runs by name, SQLite reads each newest first and leaves it
+// as soon as it has nothing to add. PostgreSQL has no use for the names.
+
+type Runs = Required<Entry>;
+
+/** The ways into the listings that this search allows, each reading only what one filter matches. */
+export function runsOf(db: Db, search: Search): Runs[] {
+  if (isPostgres(db)) return [];
+  return [dayRuns, regionRuns, traitRuns].flatMap(
+    (runs) => runs(db, search) ?? [],
+  );
+}
+
+function dayRuns(db: Db, search: Search): Runs | null {
+  const picks = search.conditions.filter(
+    (c) => c.kind === "onOrAfter" || c.kind === "onOrBefore",
+  );
+  if (picks.length === 0) return null;
+  const { from = "0000-01-01", to = "9999-12-31" } = datesOf(picks);
+  return storedRuns(db, search, {
+    index: "byDay",
+    column: "day",
+    between: [dayCode(from), dayCode(to)],
+    picks,
+  });
+}
+
+function regionRuns(db: Db, search: Search): Runs | null {
+  const picks = search.conditions.filter((c) => c.kind === "inRegions");
+  if (picks.length === 0) return null;
+  const ranges = picks.flatMap(({ codes }) => codes.map(regionNumbers));
+  return storedRuns(db, search, {
+    index: "byRegion",
+    column: "region",
+    between: [
+      Math.min(...ranges.map(({ first }) => first)),
+      Math.max(...ranges.map(({ last }) => last)),
+    ],
+    picks,
+  });
+}
+
+function traitRuns(_db: Db, { conditions }: Search): Runs | null {
+  const picks = conditions.filter((c) => traitOf(c) in traitCodes);
+  if (picks.length === 0) return null;
+  const anyValue = Object.entries(traitCodes)
+    .filter(([trait]) => !picks.some((c) => traitOf(c) === trait))
+    .map(([trait, codes]) => sql`${sql.id(trait)} in (${sql.join(codes)})`);
+  return { index: "byTraits", test: allOf(anyValue), picks };
+}
+
+function traitOf(condition: Condition): string {
+  if (condition.kind === "unnamed") return "named";
+  return condition.kind === "oneOf" ? condition.facet : "";
+}
+
+type Span = {
+  index: ListingIndex;
+  column: string;
+  between: [number, number];
+  picks: Condition[];
+};
+
+/** Finds the values that a column holds by hopping along its index from each to the next. */
+function storedRuns(
+  db: Db,
+  search: Search,
+  { index, column, between: [first, last], picks }: Span,
+): Runs {
+  const value = sql.id(column);
+  function leastAbove(floor: Sql): Sql {
+    return sql`(select min(${value}) from ${listings(db, index)} where ${inScope(search)} and ${value} > ${floor})`;
+  }
+  const test = sql`${value} in (
+    with recursive stored(${value}) as (
+      select ${leastAbove(sql.val(first - 1))}
+      union all
+      select ${leastAbove(sql`stored.${value}`)} from stored where ${value} < ${last}
+    )
+    select ${value} from stored where ${allOf(picks.map(testOf))})`;
+  return { index, test, picks };
+}
