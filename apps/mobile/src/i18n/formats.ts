@@ -62,8 +62,9 @@ export function createFormats(t: TFunction, language: string) {
     ago: (instant: number | string) =>
       dayjs(instant).locale(language).fromNow(),
     number: (value: number) => value.toLocaleString(language),
+    /** Rounded up, so that a little never reads as nothing. */
     megabytes: (bytes: number) =>
-      `${(bytes / 1024 / 1024).toLocaleString(language, { maximumFractionDigits: 1 })} MB`,
+      `${(Math.ceil((10 * bytes) / 2 ** 20) / 10).toLocaleString(language)} MB`,
 
     degrees: ({ lat, lng }: Point) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`,
     accuracy: (metres: number) =>

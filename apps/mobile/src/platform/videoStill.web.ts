@@ -13,5 +13,8 @@ export async function videoStill(videoUri: string): Promise<string> {
   canvas.width = WIDTH;
   canvas.height = (WIDTH * video.videoHeight) / video.videoWidth;
   canvas.getContext("2d")?.drawImage(video, 0, 0, canvas.width, canvas.height);
+  // Or it would read on from a file that is about to be released.
+  video.removeAttribute("src");
+  video.load();
   return canvas.toDataURL("image/jpeg", 0.7);
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, StyleSheet, View } from "react-native";
+import { Modal, Platform, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space, TARGET } from "../../constants";
 import { useTheme } from "../../hooks";
-import { KeyboardSafeView } from "../../platform/keyboard";
+import { AboveKeyboard } from "../../platform/keyboard";
 import { IconButton, Text } from "../base";
 import { Row, Separator } from "../layout";
 
@@ -26,7 +26,8 @@ export function Sheet({ title, onClose, full, children }: SheetProps) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS cannot present one sheet while another is still fading out.
+      animationType={Platform.OS === "ios" ? "none" : "fade"}
       onRequestClose={onClose}
       aria-label={title}
     >
@@ -39,7 +40,7 @@ export function Sheet({ title, onClose, full, children }: SheetProps) {
           },
         ]}
       >
-        <KeyboardSafeView>
+        <AboveKeyboard>
           {!full && (
             <Pressable
               accessible={false}
@@ -76,7 +77,7 @@ export function Sheet({ title, onClose, full, children }: SheetProps) {
             <Separator />
             {children}
           </View>
-        </KeyboardSafeView>
+        </AboveKeyboard>
       </View>
     </Modal>
   );

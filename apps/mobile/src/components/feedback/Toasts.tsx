@@ -27,6 +27,7 @@ function ToastBody({ message, failed }: ToastBodyProps) {
     <View
       style={{
         backgroundColor: failed ? colors.error : colors.named,
+        pointerEvents: "none",
         alignSelf: "stretch",
         paddingVertical: space.lg,
         paddingHorizontal: space.md,

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { RADIUS, space } from "../../constants";
 import { useTheme } from "../../hooks";
 import { Icon, Text } from "../base";
-import { Column } from "../layout";
+import { Row } from "../layout";
 import { clipTime } from "./clipTime";
 import type { ShownMedia } from "./mediaSources";
 import { useVideoStill } from "./useVideoStill";
@@ -13,50 +13,46 @@ export const SOUND_ICON = "volume-medium-outline";
 
 type ClipCoverProps = { media: ShownMedia; small: boolean };
 
-/** A clip's kind and length, over a video's first frame where there is one. */
+/** A video's first frame where there is one, else the clip's kind; and its length. */
 export function ClipCover({ media, small }: ClipCoverProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const still = useVideoStill(media);
-  const ink = still ? "onScrim" : "text";
-  return (
-    <>
-      {still && (
+  const length = media.durationS !== null && clipTime(media.durationS);
+
+  if (still) {
+    return (
+      <>
         <Image
           testID="video-still"
           source={still}
           recyclingKey={media.id}
           style={StyleSheet.absoluteFill}
         />
-      )}
-      <Column
-        style={[
-          styles.label,
-          still !== null && { backgroundColor: colors.scrim },
-        ]}
-      >
-        <Icon
-          name={media.kind === "video" ? "videocam-outline" : SOUND_ICON}
-          size={small ? 18 : 28}
-          color={ink}
-        />
-        <Text
-          variant={small ? "caption" : "strong"}
-          color={ink}
-          numberOfLines={1}
-        >
-          {!small && `${t(`terms.mediaKind.${media.kind}`)} `}
-          {media.durationS !== null && clipTime(media.durationS)}
-        </Text>
-      </Column>
+        <Row gap="xs" style={[styles.badge, { backgroundColor: colors.scrim }]}>
+          <Icon name="play" size={small ? 10 : 18} color="onScrim" />
+          <Text variant={small ? "caption" : "strong"} color="onScrim">
+            {length}
+          </Text>
+        </Row>
+      </>
+    );
+  }
+  return (
+    <>
+      <Icon
+        name={media.kind === "video" ? "videocam-outline" : SOUND_ICON}
+        size={small ? 24 : 36}
+        color="text"
+      />
+      <Text variant={small ? "caption" : "strong"} numberOfLines={1}>
+        {!small && `${t(`terms.mediaKind.${media.kind}`)} `}
+        {length}
+      </Text>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  label: {
-    alignItems: "center",
-    paddingHorizontal: space.xs,
-    borderRadius: RADIUS,
-  },
+  badge: { paddingHorizontal: space.xs, borderRadius: RADIUS },
 });

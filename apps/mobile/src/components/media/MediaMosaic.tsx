@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { space } from "../../constants";
 import { useTheme } from "../../hooks";
 import { Text } from "../base";
-import type { ShownMedia } from "./mediaSources";
+import { hasPicture, type ShownMedia } from "./mediaSources";
 import { MediaTile } from "./MediaTile";
 
 const MOST_TILES = 4;
@@ -27,8 +27,7 @@ const arrangements = [
 
 /** Known before any picture loads, so that rows never jump. */
 function aspectRatioOf(media: readonly ShownMedia[]): number {
-  if (media.every(({ kind }) => kind !== "photo"))
-    return media.length > 2 ? 2 : 3.5;
+  if (!media.some(hasPicture)) return media.length > 2 ? 2 : 3.5;
   if (media.length > 1) return [2, 1.5, 1.25][Math.min(media.length, 4) - 2];
   const { width, height } = media[0];
   return width && height ? Math.min(Math.max(width / height, 1), 2) : 4 / 3;

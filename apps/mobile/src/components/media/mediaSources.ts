@@ -8,9 +8,14 @@ export type ShownMedia = Pick<
 > &
   Partial<NotebookMedia>;
 
-/** What stands for a record: its first photo, else its first clip. */
+/** The server makes no still of a video, so only one that is on the phone has a picture. */
+export function hasPicture({ kind, fileName }: ShownMedia): boolean {
+  return kind === "photo" || (kind === "video" && Boolean(fileName));
+}
+
+/** What stands for a record: its first picture, else its first clip. */
 export function coverOf(media: readonly ShownMedia[]): ShownMedia {
-  return media.find(({ kind }) => kind === "photo") ?? media[0];
+  return media.find(hasPicture) ?? media[0];
 }
 
 /** `small` is for lines and grids, `row` for the feed, `full` for the detail page, and `zoom` keeps every pixel. */

@@ -11,7 +11,7 @@ async function decode(fileName: string): Promise<string | null> {
   return file && videoStill(file.uri).finally(file.release);
 }
 
-/** The first frame of a video that is on the phone. The server makes none, and a list fetches no clip. */
+/** The first frame of a video that is on the phone. */
 export function useVideoStill({ kind, fileName }: ShownMedia): string | null {
   const [found, setFound] = useState<{ fileName: string; uri: string }>();
 

@@ -8,6 +8,7 @@ import {
 } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space } from "../../constants";
 import type { RecordPages } from "../../hooks/records/useRecordPages";
 import { Button } from "../base";
@@ -38,6 +39,7 @@ export function PagedList({
   ...rest
 }: PagedListProps) {
   const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
   const list = useRef<RowListHandle>(null);
   const [refreshing, setRefreshing] = useState(false);
   const [opening, setOpening] = useState(0);
@@ -96,13 +98,13 @@ export function PagedList({
           }
         />
         {pages.arrivals !== null && (
-          <View style={styles.arrivals}>
+          <View style={[styles.arrivals, { bottom: bottom + space.xl }]}>
             <Button
               icon="arrow-up-outline"
               label={
-                pages.arrivals > 0
-                  ? t("records.arrivals", { count: pages.arrivals })
-                  : t("records.showLatest")
+                pages.arrivals === "uncounted"
+                  ? t("records.showLatest")
+                  : t("records.arrivals", { count: pages.arrivals })
               }
               onPress={() => {
                 startAtTop();
@@ -118,5 +120,6 @@ export function PagedList({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  arrivals: { position: "absolute", top: space.sm, alignSelf: "center" },
+  // At the top it would cover the first rows' own controls.
+  arrivals: { position: "absolute", alignSelf: "center" },
 });

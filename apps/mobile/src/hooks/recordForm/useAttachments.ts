@@ -1,6 +1,7 @@
 import { limits } from "@deulpan/domain";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import {
   attachFile,
   mediaPicker,
@@ -74,6 +75,15 @@ export function useAttachments(beforePicker: () => Promise<void>): Attachments {
     void attach(() => beforePicker().then(source));
   }
 
+  // iOS converts a chosen video after its picker has closed, which can take many seconds.
+  function fromGallery(): Promise<PickedFile[]> {
+    const converting = Platform.OS === "ios" ? 1 : 0;
+    setPending((count) => count + converting);
+    return mediaPicker
+      .gallery({ limit: room(), clips: true })
+      .finally(() => setPending((count) => count - converting));
+  }
+
   const attachOnOpening = useRef(attach);
   useEffect(() => void attachOnOpening.current(mediaPicker.interrupted), []);
 
@@ -82,8 +92,7 @@ export function useAttachments(beforePicker: () => Promise<void>): Attachments {
     refusals,
     attach,
     camera: (kind) => pick(() => mediaPicker.camera(kind)),
-    gallery: () =>
-      pick(() => mediaPicker.gallery({ limit: room(), clips: true })),
+    gallery: () => pick(fromGallery),
 
     remove(id) {
       const { media, clues } = form.getValues();

@@ -32,7 +32,8 @@ export function useSoundRecording(
   function start(): void {
     if (running.current) return;
     running.current = startRecording((latest) => {
-      if (latest.seconds >= limits.clipSeconds.audio) stop();
+      if (latest.interrupted || latest.seconds >= limits.clipSeconds.audio)
+        stop();
       else if (running.current) setProgress(latest);
     });
     running.current.catch(stop);

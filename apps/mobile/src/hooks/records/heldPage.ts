@@ -39,7 +39,7 @@ export function pageFromCache(
 }
 
 /** What the answer has that belongs in the held page and is not in it. */
-export function arrivalsIn(
+function arrivalsIn(
   answer: RecordPage,
   held: RecordPage,
   sort: RecordSort,
@@ -48,6 +48,24 @@ export function arrivalsIn(
   return answer.items.filter(
     (record) => !heldIds.has(record.id) && spans(held, record, sort),
   );
+}
+
+/** How many of others' records wait behind the control; null when there is no control to show. */
+export type Arrivals = number | "uncounted" | null;
+
+export function countArrivals(
+  answer: RecordPage,
+  held: HeldPage,
+  sort: RecordSort,
+  viewerId: string | undefined,
+): Arrivals {
+  const waiting = arrivalsIn(answer, held, sort).filter(
+    ({ ownerId }) => ownerId !== viewerId,
+  );
+  if (waiting.length === 0) return held.savedAt ? "uncounted" : null;
+  // An answer that is new down to its last record may have any number more behind it.
+  const overflows = answer.nextCursor && waiting.at(-1) === answer.items.at(-1);
+  return overflows ? "uncounted" : waiting.length;
 }
 
 /** Takes in an answer's changes and removals, and of its arrivals only the viewer's own. */

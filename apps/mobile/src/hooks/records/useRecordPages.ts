@@ -10,10 +10,11 @@ import {
 import { useAccount } from "../useAccount";
 import { useAppSelector } from "../useAppStore";
 import {
-  arrivalsIn,
+  countArrivals,
   currentVersions,
   pageFromCache,
   revisedPage,
+  type Arrivals,
   type HeldPage,
 } from "./heldPage";
 
@@ -31,8 +32,7 @@ export type RecordPages = {
   moreError: unknown;
   /** When what is shown was read, if the server cannot confirm it now. */
   staleSince: number | null;
-  /** How many records wait behind the control; null when there is no control to show. */
-  arrivals: number | null;
+  arrivals: Arrivals;
   showArrivals(): void;
   /** Resolves to whether the server answered. */
   refresh(): Promise<boolean>;
@@ -112,13 +112,6 @@ export function useRecordPages(
     return currentVersions(listed, query, own, seen);
   }, [page, morePages, query, own, seen]);
 
-  const waiting =
-    answer && page
-      ? arrivalsIn(answer, page, query.sort).filter(
-          ({ ownerId }) => ownerId !== viewerId,
-        ).length
-      : 0;
-
   return {
     key,
     records,
@@ -129,7 +122,8 @@ export function useRecordPages(
     staleSince: first.error
       ? (page?.savedAt ?? first.fulfilledTimeStamp ?? null)
       : null,
-    arrivals: waiting > 0 || (answer && page?.savedAt) ? waiting : null,
+    arrivals:
+      answer && page ? countArrivals(answer, page, query.sort, viewerId) : null,
     showArrivals: () => answer && show(answer),
     async refresh() {
       const { data, error } = await first.refetch();

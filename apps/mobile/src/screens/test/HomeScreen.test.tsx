@@ -85,6 +85,18 @@ describe("the feed", () => {
     expect(screen.queryByLabelText("1 new record")).toBeNull();
   });
 
+  test("more arrivals than a page holds are not given a false count", async () => {
+    publish({ note: "Stays" });
+    await openApp();
+    await expectRows(1);
+    await switchLink("none");
+    for (let n = 0; n < 30; n++) publish({ note: `Arrival ${n}` });
+    await switchLink("wifi");
+
+    await press("Show the latest");
+    expect(screen.getByText("Arrival 29")).toBeOnTheScreen();
+  });
+
   test("a record made private leaves the feed before the server knows", async () => {
     const { id } = publish({ owner: me, note: "Nest" });
     await signIn();

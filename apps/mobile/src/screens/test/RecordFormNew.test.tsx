@@ -277,6 +277,15 @@ describe("media", () => {
     expect(screen.getByLabelText("Camera")).toBeDisabled();
   });
 
+  test("a call ends a recording, and what was recorded is kept", async () => {
+    await openForm();
+    await press("Sound");
+    await settle();
+    act(() => microphone.advance(7));
+    act(() => microphone.pause());
+    expect(await screen.findByText("Sound 0:07")).toBeVisible();
+  });
+
   test("a denied camera or microphone says what to do", async () => {
     picker.cameraGranted = microphone.granted = false;
     await openForm();

@@ -13,10 +13,11 @@ import { gps, keyValues, picker } from "../../../test/phone";
 import { runRealServer } from "../../../test/realServer";
 import { photoShot } from "../../../test/shots";
 import { navigationRef } from "../../navigation/resumeForm";
-import { beginSession, signOut } from "../../store/account";
+import { beginSession } from "../../store/account";
 import { api } from "../../store/api";
 import { currentNotebook } from "../../store/notebook";
 import { changeSettings } from "../../store/preferences";
+import { endSession } from "./endSession";
 
 // The other screens have their own tests, and would only slow these.
 jest.mock("..", () => {
@@ -50,7 +51,7 @@ export function runSignedInApp() {
     await launch();
   });
 
-  afterEach(signOut);
+  afterEach(endSession);
 }
 
 async function launch() {

@@ -15,10 +15,11 @@ import {
 import { App } from "../../../App";
 import { disk, radio } from "../../../test/phone";
 import { files } from "../../platform/files";
-import { beginSession, signOut } from "../../store/account";
+import { beginSession } from "../../store/account";
 import { restoreApp } from "../../store/lifecycle";
 import { currentNotebook } from "../../store/notebook";
 import { changeSettings } from "../../store/preferences";
+import { endSession } from "./endSession";
 import { backend, me, setUpMockServer } from "./mockServer";
 
 // Nothing is laid out under Jest: the list is 900 high, and each row 100.
@@ -45,7 +46,7 @@ export function setUpViewingApp() {
   beforeEach(() => changeSettings({ welcomed: true }));
   afterEach(async () => {
     cleanup();
-    await signOut();
+    await endSession();
     jest.restoreAllMocks();
   });
 }
