@@ -82,8 +82,13 @@ export function conditionsOf(filter: RecordFilter): FilterCondition[] {
 export function filterPredicate(
   filter: RecordFilter,
 ): (record: Filterable) => boolean {
-  const tests = conditionsOf(filter).map(testFor);
-  return (record) => tests.every((test) => test(record));
+  // Joined once, not looped over for each record: a phone runs this without a JIT.
+  return conditionsOf(filter)
+    .map(testFor)
+    .reduce(
+      (earlier, test) => (record) => earlier(record) && test(record),
+      () => true,
+    );
 }
 
 function testFor(condition: FilterCondition): (record: Filterable) => boolean {
@@ -95,9 +100,15 @@ function testFor(condition: FilterCondition): (record: Filterable) => boolean {
     }
     case "unnamed":
       return (record) => record.speciesId === null;
-    case "inRegions":
-      return (record) =>
-        condition.codes.some((code) => regionCovers(code, record.regionCode));
+    case "inRegions": {
+      // Records share few districts, so each is judged once.
+      const verdicts: Record<string, boolean> = {};
+      return ({ regionCode }) =>
+        regionCode !== null &&
+        (verdicts[regionCode] ??= condition.codes.some((code) =>
+          regionCovers(code, regionCode),
+        ));
+    }
     case "onOrAfter":
       return (record) => localDateOf(record.observedAt) >= condition.date;
     case "onOrBefore":

@@ -53,5 +53,4 @@ export type CommunityTables = {
 };
 
 export type SuggestionRow = Selectable<CommunityTables["suggestions"]>;
-export type CommentRow = Selectable<CommunityTables["comments"]>;
 export type MissionRow = Selectable<CommunityTables["missions"]>;

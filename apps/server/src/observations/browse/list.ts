@@ -21,7 +21,7 @@ import { allOf, testOf, type Browsing, type Search, type Sql } from "./search";
 /** How many listings a request may read on the thread that serves everyone. */
 const GLANCE_ROWS = 3000;
 /** Filters are compared by counting their listings, up to this many. */
-const MOST_COUNTED = 200_000;
+const MOST_COUNTED = 100_000;
 
 const EVERY_LISTING: Entry = { index: "byArrival" };
 const keyedIndexes: ListingIndex[] = ["byOwner", "bySpecies", "byRegion"];

@@ -18,12 +18,14 @@ import {
 
 type Runs = Required<Entry>;
 
-/** The ways into the listings that this search allows, each reading only what one filter matches. */
+/** The ways into the listings that this search allows, each reading only what one filter matches. The first suits common filters best. */
 export function runsOf(db: Db, search: Search): Runs[] {
   if (isPostgres(db)) return [];
-  return [dayRuns, regionRuns, traitRuns].flatMap(
-    (runs) => runs(db, search) ?? [],
-  );
+  return [
+    dayRuns(db, search),
+    regionRuns(db, search),
+    traitRuns(search),
+  ].filter((runs) => runs !== null);
 }
 
 function dayRuns(db: Db, search: Search): Runs | null {
@@ -55,18 +57,20 @@ function regionRuns(db: Db, search: Search): Runs | null {
   });
 }
 
-function traitRuns(_db: Db, { conditions }: Search): Runs | null {
-  const picks = conditions.filter((c) => traitOf(c) in traitCodes);
+function traitRuns({ conditions }: Search): Runs | null {
+  const picks = [];
+  const anyValue = [];
+  for (const [trait, codes] of Object.entries(traitCodes)) {
+    const pick = conditions.find((c) =>
+      c.kind === "oneOf"
+        ? c.facet === trait
+        : c.kind === "unnamed" && trait === "named",
+    );
+    if (pick) picks.push(pick);
+    else anyValue.push(sql`${sql.id(trait)} in (${sql.join(codes)})`);
+  }
   if (picks.length === 0) return null;
-  const anyValue = Object.entries(traitCodes)
-    .filter(([trait]) => !picks.some((c) => traitOf(c) === trait))
-    .map(([trait, codes]) => sql`${sql.id(trait)} in (${sql.join(codes)})`);
   return { index: "byTraits", test: allOf(anyValue), picks };
-}
-
-function traitOf(condition: Condition): string {
-  if (condition.kind === "unnamed") return "named";
-  return condition.kind === "oneOf" ? condition.facet : "";
 }
 
 type Span = {

@@ -1,5 +1,6 @@
 export * from "./findRecords";
 export * from "./listingsOf";
+export * from "./locks";
 export * from "./saveRecords";
 export * from "./storedRecord";
 export * from "./visibility";
