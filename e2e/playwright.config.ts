@@ -5,8 +5,6 @@ export default defineConfig({
   outputDir: "../test-results",
   reporter: "list",
   fullyParallel: true,
-  // A test that passes only on its second try is reported as flaky.
-  retries: process.env.CI ? 1 : 0,
   // A development server's address is built into its bundle, so only one test can use it at a time.
   workers: process.env.APP_URL ? 1 : 2,
   timeout: 120_000,

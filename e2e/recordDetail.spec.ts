@@ -1,6 +1,6 @@
 import { expect, makePhoto, test } from "./harness";
 import { makeSound, makeVideo } from "./harness/clips";
-import { coldStartOffline } from "./harness/viewing";
+import { coldStartOffline, storedText } from "./harness/viewing";
 
 test("deleting a record with two comments removes it, its media and its comments, and lowers the count", async ({
   app,
@@ -189,7 +189,8 @@ test("another's record that was seen stays readable offline with its age, and go
   await app.button("Back").click();
   await expect(app.records()).toHaveCount(1);
   // The cache is written a moment after it changes.
-  await app.page.waitForTimeout(1500);
+  await expect.poll(() => storedText(app)).toContain("By the gate");
+  await expect.poll(() => storedText(app)).not.toContain("On the wire");
 
   await coldStartOffline(app, "home");
   await expect(app.text("Offline")).toBeVisible();

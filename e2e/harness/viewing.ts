@@ -17,6 +17,23 @@ export async function postRecords(person, count, describe?) {
   await Promise.all(Array.from({ length: 8 }, post));
 }
 
+/** All that the app has written to its key-value store, as one text. */
+export function storedText({ page }: App): Promise<string> {
+  return page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        const opening = indexedDB.open("deulpan-values");
+        opening.onsuccess = () => {
+          const values = opening.result
+            .transaction("values")
+            .objectStore("values")
+            .getAll();
+          values.onsuccess = () => resolve(values.result.join());
+        };
+      }),
+  );
+}
+
 /** Starts the app afresh with no signal. A phone holds the app's own files, so those are still served. */
 export async function coldStartOffline(app: App, route: string) {
   await app.page.route("**/app/**", async (request) =>

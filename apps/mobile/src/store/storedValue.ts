@@ -1,5 +1,5 @@
+import { CACHE_KEY_PREFIX } from "@deulpan/sync";
 import type { z } from "zod";
-import { CACHE_PREFIX } from "../constants";
 import { storage } from "../platform/storage";
 
 /** Null when absent or damaged. Rejects when the store itself cannot be read. */
@@ -23,7 +23,7 @@ export async function clearStoredCaches(): Promise<void> {
   const keys = await storage.keys();
   await Promise.all(
     keys
-      .filter((key) => key.startsWith(CACHE_PREFIX))
+      .filter((key) => key.startsWith(CACHE_KEY_PREFIX))
       .map((key) => storage.remove(key)),
   );
 }

@@ -22,9 +22,12 @@ type PhotoProps = {
 /** Fills its parent with the sharpest copy that loads, over the photo's blurred colours. */
 export function Photo({ media, size, fit = "cover", onSettled }: PhotoProps) {
   const layers = photoLayers(media, size);
+  // Decoding the colours slows a long list, and a file on the phone covers them at once.
+  const covered =
+    fit === "cover" && layers.some((layer) => "fileName" in layer);
   return (
     <>
-      {media.thumbhash && (
+      {media.thumbhash && !covered && (
         <Image
           placeholder={{ thumbhash: media.thumbhash }}
           placeholderContentFit="cover"

@@ -75,28 +75,30 @@ export function publish(overrides = {}) {
   return record;
 }
 
-export async function saveDraft(fields = {}) {
+export async function saveDraft(fields = {}, kind = "photo") {
   const id = nextId();
-  const fileName = `${id}.jpg`;
+  const [extension, mimeType] =
+    kind === "photo" ? ["jpg", "image/jpeg"] : ["mp4", "video/mp4"];
+  const fileName = `${id}.${extension}`;
   await files.keep(
     disk.write("file:///shot.jpg", new Uint8Array(1024 * 1024)),
     fileName,
   );
-  const photo = {
+  const attachment = {
     id,
-    kind: "photo",
+    kind,
     fileName,
-    mimeType: "image/jpeg",
+    mimeType,
     bytes: 1024 * 1024,
     width: 4,
     height: 3,
-    durationS: null,
+    durationS: kind === "photo" ? null : 5,
   };
   await currentNotebook().save(nextId(), {
     ...buildFields(fields),
     species: null,
     missions: [],
-    media: [photo],
+    media: [attachment],
   });
   return fileName;
 }
