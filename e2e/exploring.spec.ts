@@ -150,7 +150,7 @@ test("a guest who taps + is taken to sign-in, while the map still works", async 
   await expect(app.records()).toHaveAccessibleName(/Seoul|Suwon/);
 });
 
-test("the whole country shows few markers with true counts, and 40 records on one point open as a list", async ({
+test("the whole country shows few markers with true counts, and 40 records on one point open as a list that keeps its place", async ({
   app,
   server,
 }) => {
@@ -180,7 +180,7 @@ test("the whole country shows few markers with true counts, and 40 records on on
 
   await app.link(/1 May 1980/).click();
   await app.button("Back").click();
-  await expect(app.text("Records at this spot")).toBeVisible();
+  await expect(app.link(/1 May 1980/)).toBeInViewport();
 });
 
 test("filtering on the Map tab fetches no list until Explore is shown again", async ({
@@ -237,7 +237,7 @@ test.describe("with location permission given", () => {
     await observer.record(JEJU);
     await app.open("map");
     await expect(app.field("Your location")).toBeVisible();
-    await expect(app.text("Paju-si")).toBeVisible();
+    await expect(app.page.getByText("Paju-si")).toBeVisible();
     await expect(markers(app)).toHaveCount(1);
     await expect(markers(app)).toHaveAccessibleName("1 record: Bird");
   });

@@ -79,7 +79,9 @@ test("with no signal, no fix and no tiles, a tap on the outlines gives the place
   await app.button("New record").click();
 
   // The name is only drawn on the land, so the tap goes to where it stands.
-  const { x, y, width, height } = await app.text("Jeju-do").boundingBox();
+  const { x, y, width, height } = await app.page
+    .getByText("Jeju", { exact: true })
+    .boundingBox();
   await app.page.mouse.click(x + width / 2, y + height / 2);
   await expect(app.text(/-si, Jeju-do$/)).toBeVisible();
   await app.button("Use this place").click();

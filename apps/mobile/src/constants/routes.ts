@@ -20,6 +20,8 @@ export type StackParams = {
   RecordForm: { id?: string } | undefined;
   Record: { id: string };
   Observer: { id: string };
+  /** A filter, as in a query string. */
+  Spot: Record<string, string>;
   SpeciesSearch: undefined;
   Species: { id: string };
   Mission: { id: string };

@@ -60,6 +60,7 @@ export function Navigation() {
         <Stack.Screen name="Settings" component={screens.SettingsScreen} />
         <Stack.Screen name="Record" component={screens.RecordDetailScreen} />
         <Stack.Screen name="Observer" component={screens.ObserverScreen} />
+        <Stack.Screen name="Spot" component={screens.SpotScreen} />
         <Stack.Screen
           name="SpeciesSearch"
           component={screens.SpeciesSearchScreen}

@@ -26,6 +26,7 @@ export const linking: LinkingOptions<StackParams> = {
       RecordForm: "record-form",
       Record: "records/:id",
       Observer: "observers/:id",
+      Spot: "spot",
       SpeciesSearch: "species",
       Species: "species/:id",
       Mission: "missions/:id",

@@ -14,4 +14,5 @@ export * from "./SignInScreen";
 export * from "./SignUpScreen";
 export * from "./SpeciesScreen";
 export * from "./SpeciesSearchScreen";
+export * from "./SpotScreen";
 export * from "./WelcomeScreen";

@@ -1,8 +1,8 @@
-import type { Observation } from "@deulpan/domain";
+import { AGREEMENTS_TO_CONFIRM, type Observation } from "@deulpan/domain";
 import { useTranslation } from "react-i18next";
 import { useAccount, useSignedInAction } from "../../hooks";
 import { useSuggestionsQuery } from "../../store/discussionEndpoints";
-import { Button } from "../base";
+import { Button, Text } from "../base";
 import { Column, Section } from "../layout";
 import { ListState } from "./ListState";
 import { SuggestionForm } from "./SuggestionForm";
@@ -10,7 +10,7 @@ import { SuggestionItem } from "./SuggestionItem";
 
 export type DiscussedRecord = Pick<
   Observation,
-  "id" | "ownerId" | "taxonGroup"
+  "id" | "ownerId" | "taxonGroup" | "idStatus"
 >;
 
 type SuggestionSectionProps = {
@@ -44,6 +44,13 @@ export function SuggestionSection({
             ownRecord={ownRecord}
           />
         ))}
+        {Boolean(suggestions?.length) && record.idStatus !== "confirmed" && (
+          <Text variant="caption" color="label">
+            {t("discussion.howToConfirm", {
+              agreements: AGREEMENTS_TO_CONFIRM,
+            })}
+          </Text>
+        )}
         <ListState
           length={suggestions?.length}
           error={error}

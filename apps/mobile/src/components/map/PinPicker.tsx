@@ -4,14 +4,14 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, ScrollView } from "react-native";
 import { useFormats } from "../../hooks";
-import type { MapHandle } from "../../platform/map";
+import type { MapHandle, Mark } from "../../platform/map";
 import { Button, Icon, Text } from "../base";
 import { InlineError, Sheet } from "../feedback";
 import { TextField } from "../forms";
 import { Column, Row } from "../layout";
 import { parseTyped, splitPair, toTyped, type TypedPoint } from "./coordinates";
 import { MapCanvas } from "./MapCanvas";
-import { Pin } from "./Pin";
+import { Dot, Pin } from "./Pin";
 import { MAINLAND, viewAround } from "./views";
 
 const axes = { lat: "map.latitude", lng: "map.longitude" } as const;
@@ -40,6 +40,18 @@ export function PinPicker({
   const { data: point, error } = parseTyped(typed);
   const blank = typed.lat === "" && typed.lng === "";
   const start = value ?? lastPlace;
+
+  const marks: Mark[] = [];
+  // Between borders the outlines show nothing else to go by.
+  if (lastPlace)
+    marks.push({
+      id: "last",
+      point: lastPlace,
+      label: t("map.lastPlace"),
+      icon: <Dot />,
+    });
+  if (point)
+    marks.push({ id: "pin", point, label: t("map.pin"), icon: <Pin /> });
 
   function reveal(place: Point | undefined): void {
     if (place && !isWithin(place, inSight.current))
@@ -71,9 +83,7 @@ export function PinPicker({
       <MapCanvas
         ref={map}
         initialBounds={start ? viewAround(start) : MAINLAND}
-        marks={
-          point && [{ id: "pin", point, label: t("map.pin"), icon: <Pin /> }]
-        }
+        marks={marks}
         onPress={(place) => setTyped(toTyped(place))}
         onSettle={({ bounds }) => (inSight.current = bounds)}
       />

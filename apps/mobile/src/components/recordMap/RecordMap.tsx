@@ -1,8 +1,8 @@
-import type { Point, RecordFilter } from "@deulpan/domain";
-import { useIsFocused } from "@react-navigation/native";
+import { toFilterQuery, type Point, type RecordFilter } from "@deulpan/domain";
 import { useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useAppNavigation } from "../../hooks";
 import {
   boundsOf,
   widened,
@@ -11,11 +11,9 @@ import {
   type Mark,
   type Viewport,
 } from "../../platform/map";
-import { Notice, Sheet } from "../feedback";
 import { isFiltered } from "../filters";
 import { Column } from "../layout";
 import { COUNTRY, Dot, MapCanvas, outlinesOf, Ring, viewOf } from "../map";
-import { RecordQueryList } from "../records";
 import { Bubble } from "./Bubble";
 import { Legend } from "./Legend";
 import { MapStatus } from "./MapStatus";
@@ -41,8 +39,7 @@ export function RecordMap({ filter, area, nearObserver }: RecordMapProps) {
   const map = useRef<MapHandle>(null);
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [previewed, setPreviewed] = useState<Cluster | null>(null);
-  const [spot, setSpot] = useState<RecordFilter | null>(null);
-  const focused = useIsFocused();
+  const navigation = useAppNavigation();
   const result = useMapPoints(filter, viewport);
   const findSpot = useSpotFinder(filter);
   const { areas, frame } = useArea(
@@ -80,11 +77,11 @@ export function RecordMap({ filter, area, nearObserver }: RecordMapProps) {
         if (cluster.id) return;
         const found = await findSpot(cluster, zoom);
         const bounds = boundsOf(cluster.members);
-        if (found) setSpot(found);
+        if (found) navigation.navigate("Spot", toFilterQuery(found));
         else map.current?.show(widened({ bounds, zoom }, CELL_REACH));
       },
     }),
-    [points, zoom, findSpot, t],
+    [points, zoom, findSpot, navigation, t],
   );
 
   const marks = useMemo(() => {
@@ -124,15 +121,6 @@ export function RecordMap({ filter, area, nearObserver }: RecordMapProps) {
       <Legend points={points} />
       {previewed?.id && (
         <PreviewCard id={previewed.id} onClose={() => setPreviewed(null)} />
-      )}
-      {/* The list makes way for a record, and returns with the map. */}
-      {spot && focused && (
-        <Sheet full title={t("map.spotTitle")} onClose={() => setSpot(null)}>
-          <RecordQueryList
-            filter={spot}
-            empty={<Notice icon="location-outline" message={empty} />}
-          />
-        </Sheet>
       )}
     </Column>
   );

@@ -12,6 +12,8 @@ const en = {
   accepted: "Accepted by the observer",
   agreements_one: "{{count, number}} agreement",
   agreements_other: "{{count, number}} agreements",
+  howToConfirm:
+    "A name is confirmed when {{agreements}} others agree, or the observer accepts it.",
   comments: "Comments",
   noComments: "No comments yet.",
   moreComments: "Show more comments",
@@ -34,6 +36,8 @@ const ko: typeof en = {
   accepted: "관찰자가 채택함",
   agreements_one: "동의 {{count, number}}명",
   agreements_other: "동의 {{count, number}}명",
+  howToConfirm:
+    "{{agreements}}명이 동의하거나 관찰자가 채택하면 이름이 확정됩니다.",
   comments: "댓글",
   noComments: "아직 댓글이 없습니다.",
   moreComments: "댓글 더 보기",
