@@ -4,10 +4,10 @@ import { signedOut } from "./session";
 
 export const SEEN_CHUNKS = 16;
 /** A record is 15 KB at the very most, so a chunk stays far below Android's 2 MB a value. */
-export const SEEN_PER_CHUNK = 32;
+const SEEN_PER_CHUNK = 32;
 export const SEEN_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
 
-export type SeenRecord = { record: Observation; seenAt: number };
+type SeenRecord = { record: Observation; seenAt: number };
 
 export type SeenRecords = {
   /** Others' records as last read, most recently seen first. A chunk keeps its identity while unchanged. */

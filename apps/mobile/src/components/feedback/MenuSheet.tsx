@@ -2,7 +2,7 @@ import { Icon, Text, Touchable, type IconName } from "../base";
 import { Row } from "../layout";
 import { Sheet } from "./Sheet";
 
-export type MenuItem = {
+type MenuItem = {
   icon: IconName;
   label: string;
   danger?: boolean;

@@ -26,7 +26,7 @@ function ToastBody({ message, failed }: ToastBodyProps) {
   return (
     <View
       style={{
-        backgroundColor: failed ? colors.error : colors.named,
+        backgroundColor: failed ? colors.error : colors.text,
         pointerEvents: "none",
         alignSelf: "stretch",
         paddingVertical: space.lg,

@@ -30,7 +30,7 @@ const pairs = [
   ),
   ["onAccent", "accentStrong"],
   ["onAccent", "error"],
-  ["onAccent", "named"],
+  ["onAccent", "text"],
   ["onStrip", "strip"],
   ["onBand", "band"],
   ["onBand", "unsentBand"],

@@ -9,11 +9,7 @@ import {
 import { provenanceNow, type FormValues } from "../../store/recordForm";
 import { useFormats } from "../useFormats";
 
-export type RecordFormHandle = UseFormReturn<
-  FormValues,
-  unknown,
-  RecordContent
->;
+type RecordFormHandle = UseFormReturn<FormValues, unknown, RecordContent>;
 
 export function useRecordForm(): RecordFormHandle {
   return useFormContext<FormValues, unknown, RecordContent>();

@@ -120,7 +120,7 @@ const ko: typeof en = {
     draft: "임시 저장",
     uploading: "올리는 중",
     synced: "동기화됨",
-    failed: "실패",
+    failed: "전송 실패",
   },
   mediaKind: { photo: "사진", video: "영상", audio: "소리" },
   tagRefusal: {

@@ -39,7 +39,7 @@ const entriesSchema = z.object({
   missions: observationSchema.shape.missions,
   visibility: z.enum(visibilities),
 });
-export type FormEntries = z.infer<typeof entriesSchema>;
+type FormEntries = z.infer<typeof entriesSchema>;
 
 /** The form as it is autosaved. */
 export const formValuesSchema = entriesSchema.extend({

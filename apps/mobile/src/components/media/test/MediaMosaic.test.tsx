@@ -44,3 +44,9 @@ test("a video on the phone shows its first frame, and one whose file is gone doe
   expect(await screen.findAllByTestId("video-still")).toHaveLength(1);
   expect(screen.getByText("Video 0:42")).toBeOnTheScreen();
 });
+
+test("a clip does not push a photo out of the four tiles", () => {
+  const photos = Array.from({ length: 4 }, () => buildMedia());
+  render(<MediaMosaic media={[buildMedia({ kind: "audio" }), ...photos]} />);
+  expect(screen.getAllByTestId("photo")).toHaveLength(4);
+});
