@@ -4,7 +4,7 @@ import { PASSWORD } from "../../apps/server/test/client";
 /** What a person does with the app, in English. Earlier screens stay mounted, so only what is visible counts. */
 export function driveApp(page: Page, serverUrl: string) {
   // A tab that was left still has a size, behind the current one.
-  const uncovered = page.locator(':not([aria-hidden="true"] *)');
+  const uncovered = page.locator(':not([style*="z-index: -1"] *)');
   const onScreen = (found: Locator) =>
     found.and(uncovered).filter({ visible: true });
   const byRole = (role) => (name: string | RegExp) =>
