@@ -7,6 +7,7 @@ import {
   datesOf,
   inScope,
   testOf,
+  type Browsing,
   type Condition,
   type Search,
   type Sql,
@@ -16,6 +17,8 @@ const MOST_PLOTS = 100;
 const MOST_TILES = 400;
 const MOST_DISTRICTS = 10;
 const MOST_DAYS = 92;
+/** Beyond this many listings, another index may be the shorter way. */
+export const CROWD = 100_000;
 export const DAY_MS = 86_400_000;
 
 export type ListingIndex =
@@ -71,6 +74,24 @@ export function narrowEntry({ conditions }: Search): Entry | null {
       test: sql`tile in (${sql.join(cellKeysIn(bounds, TILE_LEVEL))})`,
     };
   return null;
+}
+
+/** One district or one season can hold much of all that is recorded. */
+export function mayBeCrowded({ index }: Entry): boolean {
+  return index === "byRegion" || index === "byDay";
+}
+
+/** For counting: a crowd of matches takes longer to sort than a whole index in the right order takes to read. */
+export async function uncrowdedEntry(
+  { db, heavyReads }: Browsing,
+  search: Search,
+): Promise<Entry | null> {
+  const entry = narrowEntry(search);
+  if (!entry || !mayBeCrowded(entry)) return entry;
+  const beyond = await heavyReads.rows(
+    sql`select 1 from ${matchesOf(db, search, entry)} limit 1 offset ${CROWD}`,
+  );
+  return beyond.length > 0 ? null : entry;
 }
 
 /**

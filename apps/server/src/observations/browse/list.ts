@@ -2,7 +2,9 @@ import type { Page } from "@deulpan/domain";
 import { sql } from "kysely";
 import type { Db } from "../../db";
 import {
+  CROWD,
   matchesOf,
+  mayBeCrowded,
   narrowEntry,
   type Entry,
   type ListingIndex,
@@ -15,13 +17,11 @@ import {
   type Key,
   type Paging,
 } from "./pageOrder";
-import { runsOf } from "./runs";
+import { fewTraitRuns, runsOf } from "./runs";
 import { allOf, testOf, type Browsing, type Search, type Sql } from "./search";
 
 /** How many listings a request may read on the thread that serves everyone. */
 const GLANCE_ROWS = 3000;
-/** Filters are compared by counting their listings, up to this many. */
-const MOST_COUNTED = 100_000;
 
 const EVERY_LISTING: Entry = { index: "byArrival" };
 const keyedIndexes: ListingIndex[] = ["byOwner", "bySpecies", "byRegion"];
@@ -51,8 +51,8 @@ async function findKeys(
     return sql<Key>`select seq, "observedMs" from ${ahead(db, search, entry, paging)} ${firstOf(wanted, paging)}`;
   }
   const narrow = narrowEntry(search);
-  if (readsOnlyMatches(search, narrow))
-    return (await pageOf(narrow ?? EVERY_LISTING).execute(db)).rows;
+  const exact = exactEntry(search, narrow) ?? fewTraitRuns(db, search);
+  if (exact) return (await pageOf(exact).execute(db)).rows;
 
   // Most filters fill a page from the newest listings. Only the rest need a search.
   const start = narrow?.picks ? narrow : EVERY_LISTING;
@@ -65,7 +65,7 @@ async function findKeys(
   if (rows.length === wanted) return rows;
 
   const entry =
-    narrow && narrow.index !== "byDay"
+    narrow && !mayBeCrowded(narrow)
       ? narrow
       : await shortestRuns(browsing, search, paging);
   return heavyReads.rows(pageOf(entry));
@@ -87,13 +87,14 @@ function ahead(
   return sql`${matches} and ${stretchOf(search, paging)}`;
 }
 
-/** Whether the index gives the matches, and nothing else, already in order. */
-function readsOnlyMatches(
+/** An index that gives the matches, and nothing else, already in order. */
+function exactEntry(
   { conditions }: Search,
   narrow: Entry | null,
-): boolean {
-  if (conditions.length !== 1) return conditions.length === 0;
-  return narrow !== null && keyedIndexes.includes(narrow.index);
+): Entry | null {
+  if (conditions.length === 0) return EVERY_LISTING;
+  const isKeyed = narrow && keyedIndexes.includes(narrow.index);
+  return isKeyed && conditions.length === 1 ? narrow : null;
 }
 
 /** Filters that match nothing together cost as many listings as the rarest of them has. */
@@ -108,14 +109,14 @@ async function shortestRuns(
   );
   if (choices.length < 2) return choices[0] ?? EVERY_LISTING;
 
-  const counts: number[] = [];
-  for (const runs of choices) {
-    const [{ count }] = await heavyReads.rows(sql<{ count: number }>`
-      select count(*) as count from (
-        select 1 from ${ahead(db, search, runs, paging, runs.picks)}
-        limit ${Math.min(MOST_COUNTED, ...counts)}
-      )`);
-    counts.push(count);
-  }
+  // One statement, as each may have to wait for a thread.
+  const countsUpToCrowd = choices.map(
+    (runs) => sql`select count(*) as count from (
+      select 1 from ${ahead(db, search, runs, paging, runs.picks)} limit ${CROWD})`,
+  );
+  const rows = await heavyReads.rows(
+    sql<{ count: number }>`${sql.join(countsUpToCrowd, sql` union all `)}`,
+  );
+  const counts = rows.map(({ count }) => count);
   return choices[counts.indexOf(Math.min(...counts))];
 }

@@ -1,7 +1,12 @@
 import { limits, taxonGroups, type MapPoint } from "@deulpan/domain";
 import { sql } from "kysely";
 import { cellCountIn, COUNTED_LEVELS } from "../listings";
-import { matchesOf, narrowEntry } from "./indexChoice";
+import {
+  matchesOf,
+  narrowEntry,
+  uncrowdedEntry,
+  type Entry,
+} from "./indexChoice";
 import { EXACT_LEVEL, groupsByCell } from "./mapCells";
 import { boundsOf, type Browsing, type Search } from "./search";
 
@@ -27,8 +32,9 @@ export async function mapPoints(
   search: Search,
   zoom: number,
 ): Promise<MapPoint[]> {
+  const narrow = await uncrowdedEntry(browsing, search);
   for (let level = await firstLevel(browsing, search, zoom); ; level--) {
-    const cells = await cellsAt(browsing, search, level);
+    const cells = await cellsAt(browsing, search, narrow, level);
     if (cells.length <= limits.mapPoints)
       return cells.map((cell) => toPoint(cell, level));
   }
@@ -67,6 +73,7 @@ async function firstLevel(
 function cellsAt(
   { db, heavyReads }: Browsing,
   search: Search,
+  narrow: Entry | null,
   level: number,
 ): Promise<Cell[]> {
   const slots = sql.lit(GROUP_SLOTS);
@@ -77,7 +84,7 @@ function cellsAt(
     from (
       select x, y, sum("latSum") / sum(count) as lat, sum("lngSum") / sum(count) as lng, sum(count) as count,
         max(count * ${slots} + "taxonGroup") % ${slots} as leader, cast(max("seqSum") as bigint) as "seqSum"
-      from (${groupsByCell(db, search, level)}) as parts
+      from (${groupsByCell(db, search, narrow, level)}) as parts
       group by x, y limit ${limits.mapPoints + 1}
     ) as cells`);
 }

@@ -9,7 +9,7 @@ import {
   MICRODEGREES,
   TILE_LEVEL,
 } from "../listings";
-import { matchesOf, narrowEntry, type Entry } from "./indexChoice";
+import { matchesOf, type Entry } from "./indexChoice";
 import {
   allOf,
   boundsOf,
@@ -26,14 +26,18 @@ export const EXACT_LEVEL = 20;
 const MOST_COLUMNS = 200;
 
 /** A query with one row for each cell and group: x, y, taxonGroup, count, latSum, lngSum and seqSum. */
-export function groupsByCell(db: Db, search: Search, level: number): Sql {
+export function groupsByCell(
+  db: Db,
+  search: Search,
+  narrow: Entry | null,
+  level: number,
+): Sql {
   const isCounted =
     level <= COUNTED_LEVELS.last &&
     search.scopes.length === 1 &&
     search.conditions.every((c) => isCountedAhead(c) || c.kind === "inBounds");
   if (isCounted) return fromRollUp(search, level);
 
-  const narrow = narrowEntry(search);
   if (level <= TILE_LEVEL && (!narrow || narrow.index === "byTile"))
     return fromTiles(db, search, level, narrow?.test ?? tileRange(search));
 

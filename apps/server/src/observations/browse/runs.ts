@@ -16,6 +16,8 @@ import {
 // order. Given such runs by name, SQLite reads each newest first and leaves it
 // as soon as it has nothing to add. PostgreSQL has no use for the names.
 
+const FEW_RUNS = 60;
+
 type Runs = Required<Entry>;
 
 /** The ways into the listings that this search allows, each reading only what one filter matches. The first suits common filters best. */
@@ -57,20 +59,33 @@ function regionRuns(db: Db, search: Search): Runs | null {
   });
 }
 
-function traitRuns({ conditions }: Search): Runs | null {
+/** For a search by traits alone that has so few runs that reading each costs next to nothing. */
+export function fewTraitRuns(db: Db, search: Search): Runs | null {
+  const runs = isPostgres(db) ? null : traitRuns(search);
+  const isWhole = runs?.picks.length === search.conditions.length;
+  return isWhole && runs.count <= FEW_RUNS ? runs : null;
+}
+
+function traitRuns({ conditions }: Search): (Runs & { count: number }) | null {
   const picks = [];
   const anyValue = [];
+  let count = 1;
   for (const [trait, codes] of Object.entries(traitCodes)) {
     const pick = conditions.find((c) =>
       c.kind === "oneOf"
         ? c.facet === trait
         : c.kind === "unnamed" && trait === "named",
     );
-    if (pick) picks.push(pick);
-    else anyValue.push(sql`${sql.id(trait)} in (${sql.join(codes)})`);
+    if (pick) {
+      picks.push(pick);
+      if (pick.kind === "oneOf") count *= pick.values.length;
+    } else {
+      anyValue.push(sql.raw(`"${trait}" in (${codes})`));
+      count *= codes.length;
+    }
   }
   if (picks.length === 0) return null;
-  return { index: "byTraits", test: allOf(anyValue), picks };
+  return { index: "byTraits", test: allOf(anyValue), picks, count };
 }
 
 type Span = {

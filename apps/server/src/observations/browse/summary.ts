@@ -1,7 +1,7 @@
 import type { RecordSummary } from "@deulpan/domain";
 import { sql } from "kysely";
 import { monthText } from "../listings";
-import { matchesOf, narrowEntry } from "./indexChoice";
+import { matchesOf, uncrowdedEntry } from "./indexChoice";
 import {
   allOf,
   inScope,
@@ -28,9 +28,10 @@ export async function summarise(
 }
 
 async function countByMonth(
-  { db, heavyReads }: Browsing,
+  browsing: Browsing,
   search: Search,
 ): Promise<MonthCount[]> {
+  const { db, heavyReads } = browsing;
   if (search.conditions.every(isCountedAhead)) {
     const tests = allOf([inScope(search), ...search.conditions.map(testOf)]);
     const { rows } = await sql<MonthCount>`
@@ -42,7 +43,7 @@ async function countByMonth(
   const matches = matchesOf(
     db,
     search,
-    narrowEntry(search) ?? { index: "byDay" },
+    (await uncrowdedEntry(browsing, search)) ?? { index: "byDay" },
   );
   return heavyReads.rows(sql<MonthCount>`
     select day / 100 as month, sum(count) as count
