@@ -4,6 +4,7 @@ import { isPostgres, type Db } from "./database";
 import { sqliteFileIn } from "./open";
 
 const THREADS = 2;
+const NICENESS = 10;
 const IDLE_MS = 10 * 60_000;
 
 export type HeavyReads = {
@@ -26,6 +27,8 @@ export function openHeavyReads(db: Db, dataDir: string): HeavyReads {
     execArgv: [],
     minThreads: 0,
     maxThreads: THREADS,
+    // When cores are short, a long read gives way. Elsewhere than on Linux, the whole process would.
+    niceIncrement: process.platform === "linux" ? NICENESS : 0,
     idleTimeout: IDLE_MS,
     recordTiming: false,
   });
