@@ -67,6 +67,8 @@ export async function buildApp(services: Services): Promise<Api> {
   await app.register(compress, {
     encodings: ["br", "gzip"],
     globalDecompression: false,
+    // A page of records is compressed sooner than a stream for it is set up.
+    syncThreshold: 65_536,
   });
   await acceptSockets(app);
   recogniseSessions(app, services);
