@@ -4,6 +4,7 @@ import type { PositionWatcher } from "./types";
 
 const RECENT_MS = 5 * 60_000;
 const PATIENCE_MS = 15_000;
+const REWATCH_MS = 1000;
 
 /** Roughly where the phone is, or null. With `ask` false, no permission prompt appears. */
 export async function currentPoint({
@@ -45,6 +46,7 @@ export function watchPosition({
   onDenied,
 }: PositionWatcher): () => void {
   let watching = true;
+  let subscription: Promise<Location.LocationSubscription | void>;
 
   async function subscribe(): Promise<Location.LocationSubscription> {
     const { granted } = await Location.requestForegroundPermissionsAsync();
@@ -59,7 +61,8 @@ export function watchPosition({
         mayShowUserSettingsDialog: false,
       },
       ({ coords, timestamp }) => {
-        if (!watching) return;
+        // iOS marks coordinates that mean nothing with a negative accuracy.
+        if (!watching || (coords.accuracy ?? 0) < 0) return;
         onFix({
           lat: coords.latitude,
           lng: coords.longitude,
@@ -67,14 +70,28 @@ export function watchPosition({
           at: timestamp,
         });
       },
+      // iOS ends the watch at any error, even "no fix yet".
+      () => {
+        unsubscribe();
+        setTimeout(start, REWATCH_MS);
+      },
     );
   }
 
-  const subscription = subscribe().catch(() => {
-    if (watching) onDenied();
-  });
+  function start(): void {
+    if (!watching) return;
+    subscription = subscribe().catch(() => {
+      if (watching) onDenied();
+    });
+  }
+
+  function unsubscribe(): void {
+    void subscription.then((started) => started?.remove());
+  }
+
+  start();
   return () => {
     watching = false;
-    void subscription.then((started) => started?.remove());
+    unsubscribe();
   };
 }

@@ -2,7 +2,8 @@ export const Accuracy = { Highest: 5 };
 
 type Fix = { lat: number; lng: number; accuracyM: number; ageMs?: number };
 
-const watchers = new Set<(position: unknown) => void>();
+/** Each watch, with its error handler. */
+const watchers = new Map<(position: unknown) => void, () => void>();
 
 function toPosition({ lat, lng, accuracyM, ageMs = 0 }: Fix) {
   return {
@@ -27,7 +28,13 @@ export const gps = {
   watchers,
   report(fix: Fix) {
     gps.cached = fix;
-    watchers.forEach((watcher) => watcher(toPosition(fix)));
+    for (const watcher of watchers.keys()) watcher(toPosition(fix));
+  },
+  /** As on iOS, where an error ends every watch. */
+  fail() {
+    const handlers = [...watchers.values()];
+    watchers.clear();
+    handlers.forEach((onError) => onError());
   },
   reset() {
     watchers.clear();
@@ -70,8 +77,9 @@ export async function getCurrentPositionAsync() {
 export async function watchPositionAsync(
   _options: unknown,
   watcher: (position: unknown) => void,
+  onError = () => {},
 ) {
-  watchers.add(watcher);
+  watchers.set(watcher, onError);
   if (gps.cached) watcher(toPosition(gps.cached));
   return { remove: () => watchers.delete(watcher) };
 }

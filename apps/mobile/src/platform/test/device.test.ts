@@ -159,6 +159,20 @@ describe("location", () => {
     },
   );
 
+  test("a watch outlives an error before the first fix, and skips an invalid fix", async () => {
+    const onFix = jest.fn();
+    const stop = watchPosition({ onFix, onDenied() {} });
+    await waitFor(() => expect(gps.watchers.size).toBe(1));
+    gps.fail();
+    await waitFor(() => expect(gps.watchers.size).toBe(1), { timeout: 10_000 });
+
+    gps.report({ lat: 1, lng: 1, accuracyM: -1 });
+    gps.report({ ...SEOUL, accuracyM: 8 });
+    expect(onFix.mock.calls).toMatchObject([[{ ...SEOUL, accuracyM: 8 }]]);
+    await act(async () => stop());
+    expect(gps.watchers.size).toBe(0);
+  });
+
   test("a watch stopped during the prompt leaves the GPS off", async () => {
     gps.cached = { ...SEOUL, accuracyM: 30 };
     const onFix = jest.fn();
