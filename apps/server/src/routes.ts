@@ -17,7 +17,7 @@ import { weatherRoutes } from "./weather";
 export async function addRoutes(app: Api, services: Services): Promise<void> {
   healthRoutes(app, services);
   authRoutes(app, services, services.live.sessionsEnded);
-  linkRoutes(app, services);
+  linkRoutes(app, services, services.live.sessionsEnded);
   profileRoutes(app, services, services.live.sessionsEnded);
   deleteAccountRoute(app, services);
   mediaRoutes(app, services);

@@ -11,7 +11,7 @@ import {
 } from "../http";
 import { countAttempt, forgiveAttempts } from "./attempts";
 import { endSession, startSession, type OnSessionsEnded } from "./sessions";
-import { createUser, findUser } from "./users";
+import { createUser, findUser, lockPassword } from "./users";
 
 async function isRightPassword(
   passwordHash: string | null | undefined,
@@ -70,6 +70,9 @@ export function authRoutes(
       const isRight = await isRightPassword(user?.passwordHash, password);
       if (!user || !isRight) throw new Refusal("wrong_credentials");
       return db.transaction().execute(async (trx) => {
+        // Checking takes a while, and a password changed meanwhile must start no session.
+        if (!(await lockPassword(trx, user)))
+          throw new Refusal("wrong_credentials");
         await forgiveAttempts(trx, { email, address });
         return startSession(trx, user);
       });

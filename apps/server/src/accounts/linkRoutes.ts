@@ -17,12 +17,14 @@ import {
   spentLinkPage,
 } from "./linkWording";
 import { isLinkLive, issueLink, redeemLink } from "./magicLinks";
+import type { OnSessionsEnded } from "./sessions";
 
 type LinkServices = { db: Db; config: Config; sendMail: SendMail | null };
 
 export function linkRoutes(
   app: Api,
   { db, config, sendMail }: LinkServices,
+  onSessionsEnded: OnSessionsEnded,
 ): void {
   app.post(
     "/auth/magic-link",
@@ -75,6 +77,10 @@ export function linkRoutes(
         response: { 200: sessionSchema },
       },
     },
-    (request) => redeemLink(db, request.body.token, request.ip),
+    async (request) => {
+      const session = await redeemLink(db, request.body.token, request.ip);
+      await onSessionsEnded(session.user.id);
+      return session;
+    },
   );
 }

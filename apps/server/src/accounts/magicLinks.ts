@@ -1,8 +1,8 @@
 import type { MagicLinkRequest, Session } from "@deulpan/domain";
-import type { Db } from "../db";
+import type { Db, Trx } from "../db";
 import { Refusal } from "../http";
 import { forgiveAttempts } from "./attempts";
-import { startSession } from "./sessions";
+import { endSessions, startSession } from "./sessions";
 import { digest, newToken } from "./tokens";
 import { createUser, findUser } from "./users";
 
@@ -36,6 +36,25 @@ export async function isLinkLive(db: Db, token: string): Promise<boolean> {
   return link !== undefined && link.expiresAt > Date.now();
 }
 
+/**
+ * Anyone can sign up with a password under any address. One who signs up by
+ * link has proved theirs, and must not share the account with whoever did.
+ */
+async function signUpProven(
+  trx: Trx,
+  { email, displayName }: { email: string; displayName: string },
+): Promise<void> {
+  await createUser(trx, { email, displayName, passwordHash: null });
+  const occupied = await trx
+    .updateTable("users")
+    .set({ passwordHash: null })
+    .where("email", "=", email)
+    .where("passwordHash", "is not", null)
+    .returning("id")
+    .executeTakeFirst();
+  if (occupied) await endSessions(trx, occupied.id);
+}
+
 export function redeemLink(
   db: Db,
   token: string,
@@ -51,9 +70,7 @@ export function redeemLink(
     if (!link) throw new Refusal("link_spent");
 
     const { email, displayName } = link;
-    if (displayName) {
-      await createUser(trx, { email, displayName, passwordHash: null });
-    }
+    if (displayName) await signUpProven(trx, { email, displayName });
     const user = await findUser(trx, "email", email);
     if (!user) throw new Refusal("link_spent");
     await forgiveAttempts(trx, { email, address });

@@ -21,7 +21,7 @@ import {
 } from "../http";
 import { claimAvatar, type MediaLibrary } from "../media";
 import { searchUsers } from "./searchUsers";
-import { endOtherSessions, type OnSessionsEnded } from "./sessions";
+import { endSessions, type OnSessionsEnded } from "./sessions";
 import { findUser, nameColumns, toAccount, toUser } from "./users";
 
 const searchSchema = pageQuerySchema.extend({
@@ -79,7 +79,7 @@ export function profileRoutes(
             ...(displayName && nameColumns(displayName)),
           }))
           .execute();
-        if (password) await endOtherSessions(trx, id, bearerToken(request)!);
+        if (password) await endSessions(trx, id, bearerToken(request)!);
         if (avatar === undefined) return [];
 
         const claim = await claimAvatar(trx, id, avatar?.storagePath ?? null);

@@ -42,15 +42,15 @@ export async function endSession(db: Db, token: string): Promise<void> {
     .execute();
 }
 
-export async function endOtherSessions(
+export async function endSessions(
   db: Db,
   userId: string,
-  token: string,
+  keptToken = "",
 ): Promise<void> {
   await db
     .deleteFrom("sessions")
     .where("userId", "=", userId)
-    .where("tokenHash", "!=", digest(token))
+    .where("tokenHash", "!=", digest(keptToken))
     .execute();
 }
 

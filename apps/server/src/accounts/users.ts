@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { Account, Person, User } from "@deulpan/domain";
-import type { Db, Trx, UserRow } from "../db";
+import { isPostgres, type Db, type Trx, type UserRow } from "../db";
 import { avatarUrlOf } from "../media";
 
 export function toPerson({
@@ -59,6 +59,20 @@ export function createUser(
     .onConflict((conflict) => conflict.column("email").doNothing())
     .returningAll()
     .executeTakeFirst();
+}
+
+/** Whether the password is still the one that was read. It then stays so until the commit. */
+export async function lockPassword(
+  trx: Trx,
+  { id, passwordHash }: UserRow,
+): Promise<boolean> {
+  const user = await trx
+    .selectFrom("users")
+    .select("passwordHash")
+    .where("id", "=", id)
+    .$if(isPostgres(trx), (query) => query.forShare())
+    .executeTakeFirst();
+  return user?.passwordHash === passwordHash;
 }
 
 /** Sessions go with the row; comments, suggestions and agreements stay, unnamed. */

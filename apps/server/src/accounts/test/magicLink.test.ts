@@ -106,6 +106,32 @@ describe("over SMTP", () => {
     });
   });
 
+  test("one who signs up by link does not share the account with whoever took their address first", async () => {
+    const squatter = await server.signUp();
+    const { email } = squatter;
+    const { token } = await mailedLink({ email, displayName: "Owner" });
+    expect((await squatter.get("/me")).status).toBe(200);
+
+    const owner = createClient(server.url, (await redeem(token)).body.token);
+    expect((await owner.get("/me")).status).toBe(200);
+    expect((await squatter.get("/me")).status).toBe(401);
+    expect(
+      (await server.guest.post("/auth/login", { email, password: PASSWORD }))
+        .status,
+    ).toBe(401);
+  });
+
+  test("signing in by link leaves the password and other phones alone", async () => {
+    const ann = await server.signUp();
+    const { email } = ann;
+    await redeem((await mailedLink({ email })).token);
+    expect((await ann.get("/me")).status).toBe(200);
+    expect(
+      (await server.guest.post("/auth/login", { email, password: PASSWORD }))
+        .status,
+    ).toBe(200);
+  });
+
   test("an unknown address gets 202 too, and a mail with no link", async () => {
     expect((await ask({ email: "unknown@example.test" })).status).toBe(202);
     expect(inbox.at(-1).text).toContain("no Deulpan account");

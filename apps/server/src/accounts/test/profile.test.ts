@@ -51,6 +51,29 @@ test("a new password replaces the old one and ends the other sessions", async ()
   expect((await logIn("a new password")).status).toBe(200);
 });
 
+test("a sign-in that is under way when the password changes keeps no session", async () => {
+  const ann = await server.signUp();
+  const tokens = [];
+  async function keepSigningIn() {
+    for (;;) {
+      const { body } = await server.guest.post("/auth/login", {
+        email: ann.email,
+        password: PASSWORD,
+      });
+      if (!body.token) return;
+      tokens.push(body.token);
+    }
+  }
+  const intruders = Array.from({ length: 6 }, keepSigningIn);
+  await ann.patch("/me", { password: "a new password" });
+  await Promise.all(intruders);
+
+  const answers = await Promise.all(
+    tokens.map((token) => createClient(server.url, token).get("/me")),
+  );
+  expect(answers.filter(({ status }) => status !== 401)).toEqual([]);
+});
+
 describe("an avatar", () => {
   test("is public until it is replaced or removed", async () => {
     const ann = await server.signUp();
