@@ -3,7 +3,9 @@ import sharp from "sharp";
 import { expect, makePhoto, test } from "./harness";
 import { makeVideo } from "./harness/clips";
 import { driveForm } from "./harness/recordForm";
+import { coldStartOffline } from "./harness/viewing";
 
+const DAY_MS = 86_400_000;
 const GWANAK = { latitude: 37.4459, longitude: 126.9639, accuracy: 8 };
 
 async function jpeg(name = "shot.jpg", width = 640) {
@@ -149,6 +151,34 @@ test.describe("with location allowed", () => {
     await form.save();
     await expect.poll(sent).toMatchObject([{ media: [{ kind: "audio" }] }]);
     expect((await sent())[0].media[0].durationS).toBeGreaterThan(1.5);
+  });
+
+  test("a draft's sound still plays after 40 days and an emptied cache, and then uploads", async ({
+    app,
+    server,
+  }) => {
+    const { page } = app;
+    const { form, sent } = await openForm(app, server);
+    await app.setOffline(true);
+    await app.button("Sound").click();
+    await expect(page.getByRole("timer")).toHaveText(/^0:(?!0[0-2])/);
+    await app.button("Stop and attach").click();
+    await form.describe("Bird", "Forest");
+    await form.save();
+
+    const browser = await page.context().newCDPSession(page);
+    await browser.send("Network.clearBrowserCache");
+    await page.clock.setSystemTime(Date.now() + 40 * DAY_MS);
+    await coldStartOffline(app, "profile");
+    await app.link(/Bird.*Draft/).click();
+    await app.button("Play sound").click();
+    await expect(page.getByRole("progressbar")).not.toHaveAttribute(
+      "aria-valuenow",
+      "0",
+    );
+
+    await app.setOffline(false);
+    await expect.poll(sent).toMatchObject([{ media: [{ kind: "audio" }] }]);
   });
 
   test("a draft's video shows its first frame and plays with no signal", async ({
