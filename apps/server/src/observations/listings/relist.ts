@@ -1,13 +1,20 @@
 import { inBatches, type ListingRow, type Trx } from "../../db";
 import { recount } from "./tally";
 
+function without(listings: ListingRow[], others: ListingRow[]): ListingRow[] {
+  const texts = new Set(others.map((listing) => JSON.stringify(listing)));
+  return listings.filter((listing) => !texts.has(JSON.stringify(listing)));
+}
+
 /** Swaps listings for others. Call it once and last in a transaction: it locks rows that all writers share. */
 export async function relist(
   trx: Trx,
-  stale: ListingRow[],
-  fresh: ListingRow[],
+  before: ListingRow[],
+  after: ListingRow[],
 ): Promise<void> {
-  if (JSON.stringify(stale) === JSON.stringify(fresh)) return;
+  // A listing is in many indexes, so one that stays the same is left alone.
+  const stale = without(before, after);
+  const fresh = without(after, before);
 
   const seqsByScope = new Map<string, number[]>();
   for (const { scope, seq } of stale) {
