@@ -6,10 +6,11 @@ import type { Context } from "./store/context";
 import { idsOf } from "./store/pending";
 import { attempt } from "./store/values";
 
-const THUMBNAILS_AT_ONCE = 3;
+// Each costs a round trip and few bytes. Of a browser's six connections, one stays free.
+const THUMBNAILS_AT_ONCE = 5;
 const THUMBNAIL_TIMEOUT_MS = 60_000;
 // Lists are redrawn once a batch, not once a picture.
-const RECORDS_A_BATCH = 24;
+const RECORDS_A_BATCH = 60;
 
 /** Brings the phone's copy up to date: the records through the change cursor, then their thumbnails. */
 export function createReceiver(context: Context, stores: Stores) {
