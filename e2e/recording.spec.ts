@@ -169,7 +169,7 @@ test.describe("with location allowed", () => {
     const browser = await page.context().newCDPSession(page);
     await browser.send("Network.clearBrowserCache");
     await page.clock.setSystemTime(Date.now() + 40 * DAY_MS);
-    await coldStartOffline(app, "profile");
+    const reconnect = await coldStartOffline(app, "profile");
     await app.link(/Bird.*Draft/).click();
     await app.button("Play sound").click();
     await expect(page.getByRole("progressbar")).not.toHaveAttribute(
@@ -177,7 +177,7 @@ test.describe("with location allowed", () => {
       "0",
     );
 
-    await app.setOffline(false);
+    await reconnect();
     await expect.poll(sent).toMatchObject([{ media: [{ kind: "audio" }] }]);
   });
 

@@ -34,16 +34,26 @@ export function storedText({ page }: App): Promise<string> {
   );
 }
 
-/** Starts the app afresh with no signal. A phone holds the app's own files, so those are still served. */
+/** Starts the app afresh with no signal. A phone holds the app's own files, so those are still served. Answers the way to reconnect. */
 export async function coldStartOffline(app: App, route: string) {
   await app.page.route("**/app/**", async (request) =>
     request.fulfill({ response: await request.fetch() }),
   );
   await app.page.addInitScript(() =>
-    Object.defineProperty(navigator, "onLine", { value: false }),
+    Object.defineProperty(navigator, "onLine", {
+      value: false,
+      writable: true,
+    }),
   );
   await app.setOffline(true);
   await app.open(route);
+  return async () => {
+    await app.setOffline(false);
+    await app.page.evaluate(() => {
+      Object.assign(navigator, { onLine: true });
+      dispatchEvent(new Event("online"));
+    });
+  };
 }
 
 /** What a person does with the list on screen. */
