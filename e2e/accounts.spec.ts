@@ -2,6 +2,7 @@ import { readdir, readFile } from "node:fs/promises";
 import path from "node:path";
 import { expect, makePhoto, PASSWORD, test } from "./harness";
 import { driveForm } from "./harness/recordForm";
+import { storedText } from "./harness/viewing";
 
 test("the first run welcomes a newcomer once, and signing up leads to Home", async ({
   app,
@@ -196,6 +197,32 @@ test("deleting an account removes its records, on the phone too, and unnames its
   await app.records().click();
   await expect(app.text("A fine find")).toBeVisible();
   await expect(app.text("Deleted user")).toBeVisible();
+});
+
+test("an account's deletion that fails keeps the phone's records, and one whose answer is lost erases them", async ({
+  app,
+  server,
+}) => {
+  const leaver = await server.signUp();
+  await leaver.record({ note: "Mine alone", visibility: "private" });
+  await app.signIn(leaver);
+  await expect.poll(() => storedText(app)).toContain("Mine alone");
+  let arrives = false;
+  await app.page.route("**/me", async (route) => {
+    if (route.request().method() !== "DELETE") return route.fallback();
+    if (arrives) await route.fetch();
+    await route.abort();
+  });
+
+  await chooseFromAccountMenu(app, "Delete account");
+  await app.button("Delete account").click();
+  await expect(app.text("Cannot connect")).toBeVisible();
+  expect(await storedText(app)).toContain("Mine alone");
+
+  arrives = true;
+  await app.button("Delete account").click();
+  await expect(app.text("Account deleted")).toBeVisible();
+  expect(await storedText(app)).not.toContain("Mine alone");
 });
 
 test("the language and dark mode follow the settings, and outlive a restart", async ({

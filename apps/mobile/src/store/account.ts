@@ -8,9 +8,9 @@ import { storageKeys } from "../constants";
 import { imageCache } from "../platform/imageCache";
 import { secureToken } from "../platform/secureToken";
 import { storage } from "../platform/storage";
-import { api } from "./api";
+import { api, guestApi } from "./api";
 import { closeNotebook, currentNotebook, openNotebookOf } from "./notebook";
-import { serverApi } from "./serverApi";
+import { isGone, serverApi } from "./serverApi";
 import { sessionChanged, signedOut } from "./session";
 import { store } from "./store";
 import { clearStoredCaches, readStored, writeStored } from "./storedValue";
@@ -76,7 +76,12 @@ export async function signOut(): Promise<void> {
 }
 
 export async function deleteAccount(): Promise<void> {
-  await api.me.remove();
+  const { id } = store.getState().session.account!;
+  await api.me.remove().catch(async (error: unknown) => {
+    // If only the answer was lost, a repeat is refused for ever, and the phone must still forget.
+    const wasDeleted = await guestApi.users.get(id).then(() => false, isGone);
+    if (!wasDeleted) throw error;
+  });
   await leaveAccount("erase");
 }
 

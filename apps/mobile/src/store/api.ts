@@ -27,6 +27,9 @@ function connect(getToken: () => string | null): ApiClient {
 /** Speaks for whoever is signed in now. */
 export const api = connect(() => store.getState().session.token);
 
+/** Speaks for nobody, so that a dead token is no obstacle. */
+export const guestApi = connect(() => null);
+
 /** Speaks for one account only, so that its late requests never carry the next account's token. */
 export function apiFor(accountId: string): ApiClient {
   return connect(() => {
